@@ -1,0 +1,2 @@
+export { foldName } from './fold';
+export { createStationFinder, type StationFinder } from './station-finder';
