@@ -1,0 +1,3 @@
+export * from './fares';
+export * from './schedule';
+export * from './search';
