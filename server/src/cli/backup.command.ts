@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export const backupCommand = new Command('backup').description(
+  'copy a data folder',
+);

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const routeCommand = new Command('route').description('print routes');

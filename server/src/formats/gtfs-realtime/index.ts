@@ -1,0 +1,3 @@
+import type { transit_realtime } from 'gtfs-realtime-bindings';
+
+export type RealtimeMessage = transit_realtime.IFeedMessage;
