@@ -1,2 +1,3 @@
 export { foldName } from './fold';
+export { nearestStations, type NearbyStation } from './nearest';
 export { createStationFinder, type StationFinder } from './station-finder';
