@@ -15,3 +15,5 @@ export const contentItemSchema = z.object({
   expiresAt: instantSchema.optional(),
 });
 export type ContentItem = z.infer<typeof contentItemSchema>;
+
+export * from './editor';
