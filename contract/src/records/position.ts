@@ -6,6 +6,15 @@ import {
   instantSchema,
   namedSchema,
 } from './common';
+import { diagramSchema } from './network';
+
+export * from '../rules/diagram-section';
+
+/** The reply of `GET /diagram`. */
+export const lineDiagramSchema = diagramSchema.extend({
+  directionNames: z.object({ up: namedSchema, down: namedSchema }),
+});
+export type LineDiagram = z.infer<typeof lineDiagramSchema>;
 
 export const carCrowdingSchema = z.enum(['low', 'mid', 'high', 'unknown']);
 export type CarCrowding = z.infer<typeof carCrowdingSchema>;

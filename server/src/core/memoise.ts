@@ -1,0 +1,10 @@
+/** Works each answer out once, when it is first asked for. */
+export function memoise<Key, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return key => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key) as Value;
+  };
+}
