@@ -112,6 +112,8 @@ export const routeSchema = z.object({
 });
 export type Route = z.infer<typeof routeSchema>;
 
+const firstTrainSchema = z.object({ dep: instantSchema, arr: instantSchema });
+
 export const routeNoticeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('no-route') }),
   z.object({
@@ -127,7 +129,7 @@ export const routeNoticeSchema = z.discriminatedUnion('kind', [
   /** Nothing more gets there today; `routes` is empty. */
   z.object({
     kind: z.literal('no-more-today'),
-    firstTrain: z.object({ dep: instantSchema, arr: instantSchema }).optional(),
+    firstTrain: firstTrainSchema.optional(),
     nearestTonight: namedSchema
       .extend({
         stationId: idSchema,
@@ -135,6 +137,11 @@ export const routeNoticeSchema = z.discriminatedUnion('kind', [
         metresAway: z.number(),
       })
       .optional(),
+  }),
+  /** Even the day's first train arrives after the time asked for; `routes` is empty. */
+  z.object({
+    kind: z.literal('before-first-train'),
+    firstTrain: firstTrainSchema,
   }),
   z.object({
     kind: z.literal('wait-or-go-round'),
