@@ -10,21 +10,30 @@ import {
 export const dayTypeSchema = z.enum(['weekday', 'saturday', 'holiday']);
 export type DayType = z.infer<typeof dayTypeSchema>;
 
+export const timetableDepartureSchema = z.object({
+  /** Runs on past midnight, as "24:25". */
+  time: z.string(),
+  serviceType: z.string(),
+  destinationId: idSchema,
+  platform: z.string().optional(),
+  tripId: idSchema,
+  /** Days from the timetable's date to the trip's service date, where the two differ. */
+  dayShift: z.number().int().optional(),
+});
+export type TimetableDeparture = z.infer<typeof timetableDepartureSchema>;
+
 export const timetableSchema = z.object({
   stationId: idSchema,
   lineId: idSchema,
   direction: directionSchema,
+  directionName: namedSchema,
   dayType: dayTypeSchema,
-  departures: z.array(
-    z.object({
-      /** Runs on past midnight, as "24:25". */
-      time: z.string(),
-      serviceType: z.string(),
-      destinationId: idSchema,
-      platform: z.string().optional(),
-      tripId: idSchema,
-    }),
-  ),
+  /** The coming days of this type. The departures are those of the first. */
+  dates: z.array(dateSchema).min(1),
+  /** The names behind the departures' `serviceType` and `destinationId`, each given once. */
+  serviceTypes: z.array(namedSchema),
+  destinations: z.array(namedSchema.extend({ id: idSchema })),
+  departures: z.array(timetableDepartureSchema),
 });
 export type Timetable = z.infer<typeof timetableSchema>;
 
@@ -37,10 +46,14 @@ export const departureSchema = z.object({
   /** The expected time. */
   dep: instantSchema,
   live: z.boolean(),
+  /** Why `dep` can't be counted down to. */
+  hindrance: z.enum(['cancelled', 'suspended', 'held']).optional(),
   serviceType: z.string(),
   serviceTypeEn: z.string().optional(),
   destinationId: idSchema,
   destination: namedSchema,
+  /** On a loop, which way round; `destination` is then the next major station. */
+  loopDirection: namedSchema.optional(),
   platform: z.string().optional(),
 });
 export type Departure = z.infer<typeof departureSchema>;
@@ -68,23 +81,29 @@ export const lockerStatusSchema = z.object({
 });
 export type LockerStatus = z.infer<typeof lockerStatusSchema>;
 
+/** Something on the platform, and the car that stops nearest to it. */
+export const platformHintSchema = z.object({
+  car: z.number().int(),
+  exit: z.string(),
+  exitEn: z.string().optional(),
+  kind: z.enum(['exit', 'transfer', 'lift', 'stairs']),
+  /** For a transfer, the line that it leads to. */
+  toLineId: idSchema.optional(),
+  stepFree: z.enum(['yes', 'no', 'unknown']),
+});
+export type PlatformHint = z.infer<typeof platformHintSchema>;
+
 export const platformExitSchema = z.object({
   stationId: idSchema,
   platform: z.string(),
   lineId: idSchema,
+  /** Absent where trains use the platform both ways. */
   direction: directionSchema.optional(),
+  directionName: namedSchema.optional(),
   cars: z.number().int().optional(),
-  carHints: z.array(
-    z.object({
-      car: z.number().int(),
-      exit: z.string(),
-      exitEn: z.string().optional(),
-      kind: z.enum(['exit', 'transfer', 'lift', 'stairs']),
-      /** For a transfer, the line that it leads to. */
-      toLineId: idSchema.optional(),
-      stepFree: z.enum(['yes', 'no', 'unknown']),
-    }),
-  ),
+  /** The number painted on the leading car. */
+  frontCar: z.number().int().optional(),
+  carHints: z.array(platformHintSchema),
 });
 export type PlatformExit = z.infer<typeof platformExitSchema>;
 

@@ -1,0 +1,97 @@
+import type { FloorPlan, PlatformExit } from '@ttr/contract';
+import type { StationIndex } from '@ttr/planner';
+import { derive, type Source } from '../core/source';
+import type { Diagrams } from '../diagram';
+import type { Directory } from '../directory';
+import type { RecordKind, RecordStore, RowOf } from '../records';
+import type { platformExitKind } from './kinds';
+
+export interface PublishedParts {
+  directory: Source<Directory>;
+  records: RecordStore;
+}
+
+export type ByStation<Item> = Source<ReadonlyMap<StationIndex, Item[]>>;
+
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key | undefined,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (key === undefined) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** A kind's rows by station. Rows of a station that a later import dropped are left out. */
+export function rowsByStation<Row extends { stationId: string }>(
+  { directory, records }: PublishedParts,
+  kind: RecordKind<Row>,
+): ByStation<Row> {
+  return derive([directory, records.rows(kind)], ({ network }, rows) =>
+    groupBy(rows, row => network.findStation(row.stationId)),
+  );
+}
+
+/** B2 is −2 and 3F is 3; a floor with no number is taken as the ground. */
+function storey({ floors: [floor] }: FloorPlan): number {
+  const plain = floor.normalize('NFKC');
+  const number = Number(/\d+/.exec(plain)?.[0] ?? 0);
+  return /^(B\d|地下)/i.test(plain) ? -number : number;
+}
+
+export const topFloorFirst = (plans: readonly FloorPlan[]): FloorPlan[] =>
+  plans.toSorted((a, b) => storey(b) - storey(a));
+
+type PlatformRow = RowOf<typeof platformExitKind>;
+
+const byNumber = new Intl.Collator('ja', { numeric: true }).compare;
+
+function platformOf(rows: PlatformRow[]): PlatformExit {
+  const [{ stationId, lineId, platform, direction }] = rows;
+  return {
+    stationId,
+    lineId,
+    platform,
+    direction,
+    cars: rows.find(row => row.cars)?.cars,
+    frontCar: rows.find(row => row.frontCar)?.frontCar,
+    carHints: rows
+      .map(({ car, kind, exit, exitEn, toLineId, stepFree }) => ({
+        car,
+        kind,
+        exit,
+        exitEn,
+        toLineId,
+        stepFree,
+      }))
+      .sort((a, b) => a.car - b.car),
+  };
+}
+
+/** Gathers one station's flat rows into its platforms. */
+export function platformsOf(
+  rows: readonly PlatformRow[],
+  { network }: Directory,
+  diagrams: Diagrams,
+): PlatformExit[] {
+  const groups = groupBy(rows, ({ lineId, platform, direction }) =>
+    JSON.stringify([lineId, platform, direction]),
+  );
+  return [...groups.values()]
+    .map(platformOf)
+    .flatMap(platform => {
+      const line = network.findLine(platform.lineId);
+      if (line === undefined) return [];
+      const { direction } = platform;
+      const directionName =
+        direction && diagrams.directionNames(line)[direction];
+      return { ...platform, directionName };
+    })
+    .sort((a, b) => byNumber(a.platform, b.platform));
+}
