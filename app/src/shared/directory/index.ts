@@ -1,0 +1,2 @@
+export * from './directory.hook';
+export * from './directory.repository';

@@ -1,0 +1,3 @@
+export { defineStrings, type Translate, type Translation } from './catalogue';
+export { chooseLanguage, currentLanguage, onLanguageChange, useLanguage } from './language';
+export { commonT, commonTIn, useCommonT } from './strings';
