@@ -56,7 +56,11 @@ export const faultSchema = z.object({
 });
 export type Fault = z.infer<typeof faultSchema>;
 
+export const uploadedImageSchema = z.object({ imageUrl: z.string() });
+
 export const receivedFeedbackSchema = feedbackSchema.extend({
+  /** Counts up in the order of arrival. */
+  number: z.number().int(),
   receivedAt: instantSchema,
 });
 export type ReceivedFeedback = z.infer<typeof receivedFeedbackSchema>;

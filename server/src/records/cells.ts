@@ -61,7 +61,9 @@ function readOne(
   if (typeof cell === 'object') return NOT_ONE_VALUE;
   const numeric = column.type === 'integer' || column.type === 'number';
   if (numeric && typeof cell === 'number') return { value: cell };
-  const text = String(cell).trim().replace(/\r\n?/g, '\n');
+  const text = (typeof cell === 'string' ? cell : JSON.stringify(cell))
+    .trim()
+    .replace(/\r\n?/g, '\n');
   return readText(text, column, context);
 }
 

@@ -32,12 +32,13 @@ export function identifier(
     );
 }
 
-/** What it takes to publish `rows` over `stored`. `set` names the columns of the sets that are replaced whole. */
+/** What it takes to publish `rows` over `stored`. With `replace`, no other row stays. */
 export function changesToPublish(
   stored: readonly StoredRow[],
   rows: readonly AnyRow[],
   { key, set }: Pick<RecordKind, 'key' | 'set'>,
   identify: Identify,
+  { replace = false },
 ): Changes {
   const byKey = new Map(stored.map(old => [identify(old.row, key), old]));
   const kept = new Set<StoredRow>();
@@ -58,7 +59,8 @@ export function changesToPublish(
   const replaced = set ?? key;
   const given = new Set(rows.map(row => identify(row, replaced)));
   const withdrawn = stored.filter(
-    old => !kept.has(old) && given.has(identify(old.row, replaced)),
+    old =>
+      !kept.has(old) && (replace || given.has(identify(old.row, replaced))),
   );
   return { added, changed, withdrawn, unchanged: kept.size - changed.length };
 }
@@ -74,16 +76,18 @@ export function applyChanges(
   return [...byPosition.values()];
 }
 
+export const keyLabel = ({ key }: RecordKind, row: AnyRow): string =>
+  key
+    .flatMap(name => row[name] ?? [])
+    .map(String)
+    .join('/');
+
 export function reportOf(
   kind: RecordKind,
   changes: Changes,
   dryRun: boolean,
 ): Publication {
-  const label = ({ row }: StoredRow) =>
-    kind.key
-      .flatMap(name => row[name] ?? [])
-      .map(String)
-      .join('/');
+  const label = ({ row }: StoredRow) => keyLabel(kind, row);
   return {
     kind: kind.name,
     dryRun,

@@ -66,7 +66,7 @@ function checkRow(
 ): { row?: AnyRow; faults: Fault[] } {
   const { values, faults } = readCells(cells, rules.columns, rules);
   const parsed = rules.kind.schema.safeParse(values);
-  if (parsed.success) return { row: parsed.data as AnyRow, faults };
+  if (parsed.success) return { row: parsed.data, faults };
   const named = new Set(faults.map(fault => fault.column));
   const further = schemaFaults(rules.kind.schema, values).filter(
     fault => !named.has(fault.column),

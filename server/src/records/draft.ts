@@ -5,6 +5,7 @@ import {
   FaultyFile,
   foldHeading,
   quote,
+  tooManyRows,
   type Place,
 } from '../formats/sheet';
 import { LIMITS } from '../http/limits';
@@ -21,11 +22,6 @@ export interface Draft {
   /** What was already found wrong with the file's layout. */
   faults: readonly Fault[];
 }
-
-export const TOO_MANY_ROWS = because(
-  `A file may have up to ${LIMITS.rows} rows.`,
-  `1 ファイルは ${LIMITS.rows} 行までです。`,
-);
 
 /** Finds a heading's column. One that points at something may drop its "Id": `station`, `lines`. */
 export function columnFinder(columns: readonly Column[]) {
@@ -71,7 +67,8 @@ export function draftOfObjects(
   objects: readonly unknown[],
   columns: readonly Column[],
 ): Draft {
-  if (objects.length > LIMITS.rows) throw new FaultyFile([TOO_MANY_ROWS]);
+  if (objects.length > LIMITS.rows)
+    throw new FaultyFile([tooManyRows(LIMITS.rows)]);
   const findColumn = columnFinder(columns);
   const columnOf = new Map<string, string | undefined>();
   const rows: DraftRow[] = [];

@@ -25,6 +25,15 @@ const notUploaded = (text: string) =>
 export function referenceResolver(known: Known) {
   const newImages = new Map<string, Image>();
 
+  function imageFrom(path: string, read: FileReader): Reading<Image> {
+    const seen = newImages.get(path);
+    if (seen) return { value: seen };
+    const file = read(path);
+    const image = 'value' in file ? readImage(file.value) : file;
+    if ('value' in image) newImages.set(path, image.value);
+    return image;
+  }
+
   function resolveImage(text: string): Reading<string> {
     const uploaded =
       text.startsWith(IMAGES_PATH) &&
@@ -35,13 +44,8 @@ export function referenceResolver(known: Known) {
     if (!known.readBeside || /^(\/images\/|\w+:\/\/)/.test(text)) {
       return notUploaded(text);
     }
-    const file = newImages.has(text) ? undefined : known.readBeside(text);
-    if (file) {
-      const image = 'value' in file ? readImage(file.value) : file;
-      if (!('value' in image)) return image;
-      newImages.set(text, image.value);
-    }
-    return { value: addressOf(newImages.get(text)?.name ?? '') };
+    const image = imageFrom(text, known.readBeside);
+    return 'value' in image ? { value: addressOf(image.value.name) } : image;
   }
 
   const idsInUse = new Map<Referent, Set<unknown>>();

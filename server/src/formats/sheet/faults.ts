@@ -37,3 +37,9 @@ export class FaultyFile extends Refusal {
     super('faulty-file', ['Nothing was changed.', ...lines].join('\n'));
   }
 }
+
+export const tooManyRows = (limit: number): Cause =>
+  because(
+    `A file may have up to ${limit} rows.`,
+    `1 ファイルは ${limit} 行までです。`,
+  );

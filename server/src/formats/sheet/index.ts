@@ -1,3 +1,6 @@
 export * from './faults';
-export * from './values';
 export * from './headings';
+export * from './read-sheet';
+export * from './text';
+export * from './values';
+export * from './write-sheet';
