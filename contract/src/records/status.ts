@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { directionSchema, idSchema, instantSchema } from './common';
 
+export * from '../rules/causes';
+export * from '../rules/status-rules';
+
 export const lineStateSchema = z.enum([
   'normal',
   'delay',
@@ -10,7 +13,9 @@ export const lineStateSchema = z.enum([
 ]);
 export type LineState = z.infer<typeof lineStateSchema>;
 
-const wordingSchema = z.string().trim().max(1000);
+export const MAX_WORDING_LENGTH = 1000;
+
+const wordingSchema = z.string().trim().max(MAX_WORDING_LENGTH);
 
 /** The body of `PUT /admin/incidents/:id`. */
 export const incidentInputSchema = z.object({
@@ -37,6 +42,10 @@ export const incidentSchema = incidentInputSchema.extend({
   source: z.enum(['editor', 'feed']),
   message: z.string(),
   messageEn: z.string(),
+  /** The texts as they were published, before any was generated or translated. */
+  typed: incidentInputSchema
+    .pick({ message: true, messageEn: true, cause: true, causeEn: true })
+    .optional(),
   updatedAt: instantSchema,
   resolvedAt: instantSchema.optional(),
   /** What was said so far, oldest first. */
@@ -66,16 +75,26 @@ export const lineStatusSchema = z.object({
   state: lineStateSchema,
   message: z.string(),
   messageEn: z.string(),
+  /** The message in a few words, for lists. */
+  summary: z.string(),
+  summaryEn: z.string(),
   cause: z.string().optional(),
   causeEn: z.string().optional(),
   altTransferLineIds: z.array(idSchema),
   updatedAt: instantSchema,
   expectedResumeAt: instantSchema.optional(),
+  /** The one that decides the state comes first. While `resumed`, that is the one that ended. */
   incidents: z.array(incidentSchema),
+  /** Incidents that have yet to start, soonest first. */
+  planned: z.array(incidentSchema).optional(),
+  /** Delayed or suspended lines whose trains run through onto this one. */
+  upstreamLineIds: z.array(idSchema).optional(),
   /** When the line's source was last heard from. */
   checkedAt: instantSchema,
   /** The operator's live feed has gone quiet, so "normal" is not known. */
   silent: z.boolean(),
+  /** The operator doesn't report at this hour, so "normal" is not known either. */
+  offHours: z.boolean().optional(),
 });
 export type LineStatus = z.infer<typeof lineStatusSchema>;
 
