@@ -1,13 +1,19 @@
-import type { Schedule } from '../schedule';
-
-/** Raise it whenever `Timetable` changes shape: stored timetables are then prepared again. */
-export const TIMETABLE_FORMAT = 1;
-
-/** A schedule and its search index: nested plain objects of typed arrays, numbers and strings. */
-export interface Timetable {
-  readonly schedule: Schedule;
-}
-
-export const prepareTimetable = (schedule: Schedule): Timetable => ({
-  schedule,
-});
+export { BACKWARD, entryMargin, FORWARD, type Sign } from './bearing';
+export { overlayLiveRuns, type LiveOverlay } from './live-overlay';
+export { Obstacles } from './obstacles';
+export {
+  searchEarliest,
+  searchRange,
+  searchReach,
+  type Path,
+  type SearchRules,
+} from './searches';
+export { Terrain, type Gate } from './terrain';
+export type { Tick } from './time-axis';
+export {
+  prepareTimetable,
+  TIMETABLE_FORMAT,
+  type Timetable,
+} from './timetable';
+export type { TimedRide } from './trace';
+export { atPace, Workspace } from './workspace';

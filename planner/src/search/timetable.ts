@@ -1,0 +1,37 @@
+import { DAY_SECONDS } from '@ttr/contract';
+import type { Schedule } from '../schedule';
+import { BACKWARD, FORWARD, type Sign } from './bearing';
+import { buildBoard, type Board } from './board';
+import { buildHops, type Hops } from './hops';
+import { scheduledTimes, visitEntries } from './run-times';
+
+/** Raise it whenever `Timetable` changes shape: stored timetables are then prepared again. */
+export const TIMETABLE_FORMAT = 2;
+
+/** A schedule and its search index: nested plain objects of typed arrays, numbers and strings. */
+export interface Timetable {
+  readonly schedule: Schedule;
+  readonly departures: Board;
+  readonly arrivals: Board;
+  readonly hops: Hops;
+  /** How many nights the longest trip runs into; at least one. */
+  readonly nights: number;
+}
+
+const scheduledBoard = (schedule: Schedule, sign: Sign) =>
+  buildBoard(schedule.stops.station.length, visit => {
+    for (let trip = 0; trip < schedule.trips.course.length; trip++) {
+      visitEntries(schedule, trip, scheduledTimes(schedule, trip), sign, visit);
+    }
+  });
+
+export function prepareTimetable(schedule: Schedule): Timetable {
+  const arrivals = scheduledBoard(schedule, BACKWARD);
+  return {
+    schedule,
+    departures: scheduledBoard(schedule, FORWARD),
+    arrivals,
+    hops: buildHops(schedule),
+    nights: Math.max(1, Math.floor(-arrivals.earliest / DAY_SECONDS)),
+  };
+}
