@@ -27,7 +27,10 @@ export function toBackendError(error: unknown): BackendError {
   if (!isAxiosError(error)) return new BackendError('malformed', String(error));
   if (!error.response) {
     const timedOut = error.code === AxiosError.ETIMEDOUT;
-    return new BackendError(timedOut ? 'timeout' : 'unreachable', error.message);
+    return new BackendError(
+      timedOut ? 'timeout' : 'unreachable',
+      error.message,
+    );
   }
   const refusal = errorBodySchema.safeParse(error.response.data).data?.error;
   return new BackendError(

@@ -9,8 +9,10 @@ import { request, type Call } from './client';
 import { pinReplies, storedReply, storeReply, type Reply } from './reply-cache';
 
 /** Something that the backend serves, and how the app holds on to it. */
-export interface Resource<T>
-  extends Pick<Call<T>, 'path' | 'params' | 'timeoutMs' | 'file'> {
+export interface Resource<T> extends Pick<
+  Call<T>,
+  'path' | 'params' | 'timeoutMs' | 'file'
+> {
   schema: ZodType<T>;
   /** How long a reply serves before it is asked for again. */
   freshMs?: number;

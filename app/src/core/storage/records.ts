@@ -17,7 +17,7 @@ const pieceCount = (head: string | null) =>
 /** Cuts between whole characters, since half a surrogate pair cannot be stored. */
 function cut(text: string): string[] {
   const pieces = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     let end = start + PIECE_LENGTH;
     if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end--;
     pieces.push(text.slice(start, end));

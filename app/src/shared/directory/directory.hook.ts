@@ -47,7 +47,7 @@ export const useLineStatuses = directoryHook(
 const NAMES = [stationsResource, linesResource, operatorsResource];
 
 /** Keeps the names that every screen needs at hand, offline too, and renews them after an import. */
-export function useDirectoryUpkeep(): void {
+export function DirectoryUpkeep(): null {
   const version = useMeta().data?.timetable?.version;
   useStations();
   useLines();
@@ -62,4 +62,6 @@ export function useDirectoryUpkeep(): void {
     }
     known.current = version;
   }, [version]);
+
+  return null;
 }

@@ -1,3 +1,8 @@
 export { defineStrings, type Translate, type Translation } from './catalogue';
-export { chooseLanguage, currentLanguage, onLanguageChange, useLanguage } from './language';
+export {
+  chooseLanguage,
+  currentLanguage,
+  onLanguageChange,
+  useLanguage,
+} from './language';
 export { commonT, commonTIn, useCommonT } from './strings';

@@ -4,6 +4,8 @@ const lightColours = {
   card: '#ffffff',
   raised: '#ececf0',
   hairline: '#e1e5e9',
+  /** The edge or track of a control, at 3:1. */
+  outline: '#8e8e93',
   scrim: '#00000066',
   text: '#1c1c1e',
   muted: '#636368',
@@ -30,6 +32,7 @@ const darkColours: Record<Colour, string> = {
   card: '#1c1c1e',
   raised: '#2f2f33',
   hairline: '#38383c',
+  outline: '#7c7c82',
   scrim: '#000000a6',
   text: '#f2f2f7',
   muted: '#a6a6ad',

@@ -1,0 +1,3 @@
+import type { AppModule } from '../../shared/app-module';
+
+export const cardModule: AppModule = { screens: {} };

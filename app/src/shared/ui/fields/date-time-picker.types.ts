@@ -1,0 +1,14 @@
+import type { Instant } from '@ttr/contract';
+
+/** The picker shows the network's time, wherever the phone is. */
+export interface DateTimePickerProps {
+  open: boolean;
+  mode: 'datetime' | 'time';
+  title: string;
+  value: Instant;
+  min?: Instant;
+  max?: Instant;
+  onPick: (instant: Instant) => void;
+  /** Follows a pick as well as a cancellation. */
+  onClose: () => void;
+}

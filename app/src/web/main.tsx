@@ -1,0 +1,16 @@
+import './page.css';
+import './plain-zod';
+import { createRoot } from 'react-dom/client';
+import { currentLanguage, onLanguageChange } from '../shared/i18n';
+import { startApp } from '../start-app';
+
+// The language picks the Japanese shapes of kanji, and a screen reader's voice.
+const markLanguage = () => (document.documentElement.lang = currentLanguage());
+markLanguage();
+onLanguageChange(markLanguage);
+
+const Root = startApp();
+createRoot(document.getElementById('root') as HTMLElement).render(<Root />);
+
+// The slices of the Japanese font are many, and the first screen need not wait for their list.
+void import('./fonts');
