@@ -10,33 +10,6 @@ import {
 export const dayTypeSchema = z.enum(['weekday', 'saturday', 'holiday']);
 export type DayType = z.infer<typeof dayTypeSchema>;
 
-export const timetableDepartureSchema = z.object({
-  /** Runs on past midnight, as "24:25". */
-  time: z.string(),
-  serviceType: z.string(),
-  destinationId: idSchema,
-  platform: z.string().optional(),
-  tripId: idSchema,
-  /** Days from the timetable's date to the trip's service date, where the two differ. */
-  dayShift: z.number().int().optional(),
-});
-export type TimetableDeparture = z.infer<typeof timetableDepartureSchema>;
-
-export const timetableSchema = z.object({
-  stationId: idSchema,
-  lineId: idSchema,
-  direction: directionSchema,
-  directionName: namedSchema,
-  dayType: dayTypeSchema,
-  /** The coming days of this type. The departures are those of the first. */
-  dates: z.array(dateSchema).min(1),
-  /** The names behind the departures' `serviceType` and `destinationId`, each given once. */
-  serviceTypes: z.array(namedSchema),
-  destinations: z.array(namedSchema.extend({ id: idSchema })),
-  departures: z.array(timetableDepartureSchema),
-});
-export type Timetable = z.infer<typeof timetableSchema>;
-
 export const departureSchema = z.object({
   tripId: idSchema,
   serviceDate: dateSchema,
@@ -52,11 +25,42 @@ export const departureSchema = z.object({
   serviceTypeEn: z.string().optional(),
   destinationId: idSchema,
   destination: namedSchema,
-  /** On a loop, which way round; `destination` is then the next major station. */
+  /** On a loop, which way round; `destination` then names the next major stations. */
   loopDirection: namedSchema.optional(),
   platform: z.string().optional(),
 });
 export type Departure = z.infer<typeof departureSchema>;
+
+export const timetableDepartureSchema = z.object({
+  /** Runs on past midnight, as "24:25". */
+  time: z.string(),
+  serviceType: z.string(),
+  destinationId: idSchema,
+  /** Its place in the timetable's `headings`. */
+  heading: z.number().int(),
+  platform: z.string().optional(),
+  tripId: idSchema,
+  /** Days from the timetable's date to the trip's service date, where the two differ. */
+  dayShift: z.number().int().optional(),
+});
+export type TimetableDeparture = z.infer<typeof timetableDepartureSchema>;
+
+export const timetableSchema = z.object({
+  stationId: idSchema,
+  lineId: idSchema,
+  direction: directionSchema,
+  directionName: namedSchema,
+  dayType: dayTypeSchema,
+  /** The coming days of this type. The departures are those of the first. */
+  dates: z.array(dateSchema).min(1),
+  /** The departures' service types, each given once with its English name. */
+  serviceTypes: z.array(namedSchema),
+  headings: z.array(
+    departureSchema.pick({ destination: true, loopDirection: true }),
+  ),
+  departures: z.array(timetableDepartureSchema),
+});
+export type Timetable = z.infer<typeof timetableSchema>;
 
 export const floorPlanSchema = z.object({
   stationId: idSchema,

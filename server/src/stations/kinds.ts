@@ -30,6 +30,7 @@ export const lockerKind = defineKind({
   name: 'lockers',
   title: { name: 'コインロッカー', nameEn: 'Coin lockers' },
   key: ['stationId', 'lockerId', 'size'],
+  stamp: 'updatedAt',
   schema: lockerStatusSchema
     .extend({
       stationId: reference.station,
@@ -48,6 +49,7 @@ export const platformExitKind = defineKind({
   name: 'platform-exits',
   title: { name: 'のりば・出口', nameEn: 'Platforms and exits' },
   key: ['stationId', 'lineId', 'platform', 'direction', 'kind', 'exit'],
+  set: ['stationId', 'lineId', 'platform', 'direction'],
   schema: z
     .object({
       stationId: reference.station,
@@ -80,6 +82,7 @@ export const crowdingKind = defineKind({
   name: 'station-crowding',
   title: { name: '駅の混雑', nameEn: 'Station crowding' },
   key: ['stationId'],
+  stamp: 'updatedAt',
   schema: stationCrowdingSchema.extend({ stationId: reference.station }),
 });
 

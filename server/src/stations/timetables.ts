@@ -7,7 +7,6 @@ import {
   SECOND,
   type Day,
   type DayType,
-  type Named,
   type Timetable,
   type TimetableDeparture,
 } from '@ttr/contract';
@@ -34,7 +33,7 @@ const CLOCK_TEXTS = Array.from({ length: 27 * 60 }, (_, minute) =>
 const dayShiftOf = (seconds: number) =>
   Math.ceil((DAY_TURNS_AT_SECONDS - seconds) / DAY_SECONDS);
 
-type Sheet = Pick<Timetable, 'serviceTypes' | 'destinations' | 'departures'>;
+type Sheet = Pick<Timetable, 'serviceTypes' | 'headings' | 'departures'>;
 
 /** One rider's day of one way, from 03:00 to 26:59, whichever service days its trips belong to. */
 function sheetOf(
@@ -44,7 +43,7 @@ function sheetOf(
 ): Sheet {
   const { schedule, labels, stops } = network;
   const types = new Set<LabelIndex>();
-  const destinations = new Map<string, Named>();
+  const headings: Sheet['headings'] = [];
   const departures: TimetableDeparture[] = [];
   for (const { trip, service, call, position, seconds } of boardings) {
     const shift = dayShiftOf(seconds);
@@ -52,14 +51,22 @@ function sheetOf(
     if (!(shift ? runsOn(schedule, service, serviceDay) : running[service])) {
       continue;
     }
-    const heading = diagrams.headingOf({ trip, day: serviceDay }, position);
+    const { destinationId, destination, loopDirection } = diagrams.headingOf(
+      { trip, day: serviceDay },
+      position,
+    );
     const type = schedule.trips.serviceType[trip];
     types.add(type);
-    destinations.set(heading.destinationId, heading.destination);
+    let heading = headings.findIndex(
+      known => known.destination.name === destination.name,
+    );
+    if (heading < 0)
+      heading = headings.push({ destination, loopDirection }) - 1;
     departures.push({
       time: CLOCK_TEXTS[Math.floor((seconds + shift * DAY_SECONDS) / 60)],
       serviceType: labels[type].name,
-      destinationId: heading.destinationId,
+      destinationId,
+      heading,
       platform: stops[schedule.calls.stop[call]].platform,
       tripId: network.tripId(trip),
       dayShift: shift || undefined,
@@ -70,11 +77,7 @@ function sheetOf(
   }
   return {
     serviceTypes: [...types].map(type => labels[type]),
-    destinations: [...destinations].map(([id, { name, nameEn }]) => ({
-      id,
-      name,
-      nameEn,
-    })),
+    headings,
     departures,
   };
 }
