@@ -15,6 +15,7 @@ export { FieldError, TextField } from './fields/text-field.component';
 export { CarStrip } from './rail/car-strip.component';
 export { LineBadge } from './rail/line-badge.component';
 export { LineStatePill, STATE_LOOKS } from './rail/line-state-pill.component';
+export { ChoiceRow } from './rows/choice-row.component';
 export { Group, GroupItem } from './rows/group.component';
 export { Row } from './rows/row.component';
 export { SectionHeader } from './rows/section-header.component';

@@ -5,7 +5,8 @@ export const useStyles = makeStyles(({ colours, space, radius, dark }) => ({
   // Reaches past the screen's side margins, so that it scrolls from edge to edge.
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   stripContent: { paddingHorizontal: space.lg },
-  stripItems: { flexDirection: 'row', gap: space.sm },
+  stripItems: { flexDirection: 'row', columnGap: space.sm },
+  wrapped: { flexWrap: 'wrap' },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -9,6 +9,8 @@ import { Strip } from './strip.component';
 interface Props<Value> extends Omit<ChoiceProps<Value>, 'value'> {
   /** One value for a filter, or a list for toggles. */
   value: Value | readonly Value[] | undefined;
+  /** Uses more lines instead of scrolling. */
+  wrap?: boolean;
 }
 
 function Pill({
@@ -41,6 +43,7 @@ export function Pills<Value extends string | number>({
   options,
   value,
   onChange,
+  wrap,
 }: Props<Value>) {
   const styles = useStyles();
   const toggles = typeof value === 'object';
@@ -49,6 +52,7 @@ export function Pills<Value extends string | number>({
       role={toggles ? 'group' : 'radiogroup'}
       label={label}
       options={options}
+      wrap={wrap}
       inView={toggles ? undefined : value}
     >
       {option => {

@@ -15,6 +15,8 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   /** The option to keep in view. */
   inView?: Value;
+  /** Uses more lines instead of scrolling. */
+  wrap?: boolean;
   style?: ViewStyle;
   children: (option: Option<Value>) => ReactNode;
 }
@@ -25,6 +27,7 @@ export function Strip<Value extends string | number>({
   label,
   options,
   inView,
+  wrap,
   style,
   children,
 }: Props<Value>) {
@@ -40,6 +43,26 @@ export function Strip<Value extends string | number>({
     scroller.current?.scrollTo({ x: Math.max(0, centred) });
   }, [place, width]);
 
+  const items = (
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.stripItems, wrap && styles.wrapped]}
+    >
+      {options.map(option => (
+        <View
+          key={option.value}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setPlaces(known => new Map(known).set(option.value, layout))
+          }
+        >
+          {children(option)}
+        </View>
+      ))}
+    </View>
+  );
+  if (wrap) return items;
+
   return (
     <ScrollView
       horizontal
@@ -50,18 +73,7 @@ export function Strip<Value extends string | number>({
       style={[styles.strip, style]}
       contentContainerStyle={styles.stripContent}
     >
-      <View role={role} aria-label={label} style={styles.stripItems}>
-        {options.map(option => (
-          <View
-            key={option.value}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setPlaces(known => new Map(known).set(option.value, layout))
-            }
-          >
-            {children(option)}
-          </View>
-        ))}
-      </View>
+      {items}
     </ScrollView>
   );
 }
