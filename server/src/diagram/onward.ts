@@ -1,4 +1,10 @@
-import { runsOn, type Position, type Run, type Schedule } from '@ttr/planner';
+import {
+  membersOf,
+  runsOn,
+  type Position,
+  type Run,
+  type Schedule,
+} from '@ttr/planner';
 
 /** A run that a train goes on as. */
 export interface Onward extends Run {
@@ -28,4 +34,13 @@ export function onwardRuns(
     if (runs && next.leaves >= position) onward.push(next);
   }
   return onward;
+}
+
+/** The runs that go on as this one. */
+export function earlierRuns(schedule: Schedule, { trip, day }: Run): Run[] {
+  const { trips, links } = schedule;
+  return Array.from(membersOf(trips.linksIn, trip), link => ({
+    trip: links.fromTrip[link],
+    day: day - links.dayShift[link],
+  })).filter(run => runsOn(schedule, trips.service[run.trip], run.day));
 }

@@ -1,3 +1,2 @@
-import type { transit_realtime } from 'gtfs-realtime-bindings';
-
-export type RealtimeMessage = transit_realtime.IFeedMessage;
+export { decodeRealtime, type RealtimeMessage } from './decode';
+export * from './trip-news';

@@ -1,0 +1,54 @@
+import { parseDay } from '@ttr/contract';
+import { callCount, stationAt, type Position, type Run } from '@ttr/planner';
+import { memoise } from '../../core/memoise';
+import type { CallReference, TripMention } from '../../formats/gtfs-realtime';
+import type { Network } from '../../network';
+import { positionFrom, sequenceAt } from '../state/run-times';
+import { findRun } from './find-run';
+
+export type FeedReferences = ReturnType<typeof feedReferences>;
+
+/** Finds what a feed's realtime message points at in its timetable. */
+export function feedReferences(network: Network, feed: string) {
+  const { schedule } = network;
+  const stationOf = memoise((id: string) =>
+    network.findStation(`${feed}:${id}`),
+  );
+  const dayOf = memoise((date: string) =>
+    parseDay(date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')),
+  );
+
+  const runOf = ({ tripId, startDate, observedAt }: TripMention) =>
+    findRun(
+      schedule,
+      network.findTrip(`${feed}:${tripId}`),
+      startDate ? dayOf(startDate) : undefined,
+      observedAt,
+    );
+
+  /** By its sequence, unless the stop that comes with it shows that to be miscounted. */
+  function callOf(
+    run: Run,
+    { sequence, stopId }: CallReference,
+    from: Position = 0,
+  ): Position | undefined {
+    const count = callCount(schedule, run.trip);
+    const station = stopId === undefined ? undefined : stationOf(stopId);
+    const isAtStop = (position: Position) =>
+      stationAt(schedule, run.trip, position) === station;
+    if (sequence !== undefined) {
+      const position = positionFrom(schedule, run, sequence, from);
+      const exists =
+        position < count && sequenceAt(schedule, run, position) === sequence;
+      if (exists && (station === undefined || isAtStop(position))) {
+        return position;
+      }
+    }
+    for (let position = from; position < count; position++) {
+      if (isAtStop(position)) return position;
+    }
+    return undefined;
+  }
+
+  return { runOf, callOf };
+}

@@ -1,0 +1,114 @@
+import {
+  MINUTE,
+  POSITION_GONE_AFTER,
+  SECOND,
+  type Instant,
+} from '@ttr/contract';
+import type { LiveRun, Run, Schedule } from '@ttr/planner';
+import { spreadDelays } from './delays';
+import type { DelayStep, Report, Sighting } from './report';
+import {
+  positionFrom,
+  sequenceAt,
+  stayAt,
+  timesOf,
+  type Spot,
+} from './run-times';
+
+/** A report, read against the timetable. */
+export interface Train {
+  report: Report;
+  live: LiveRun;
+  /** When its delays were reported. */
+  delaysAt: Instant;
+  /** Where its sighting is, unless an import has taken that call away. */
+  spot?: Spot;
+  heldSince?: Instant;
+}
+
+/** How much longer than it should a train stays in one place before it counts as held. */
+const HELD_AFTER = 5 * MINUTE;
+
+function spotOf(schedule: Schedule, run: Run, sighting: Sighting) {
+  const { sequence, underWay } = sighting;
+  const position = positionFrom(schedule, run, sequence);
+  const fits =
+    position + Number(underWay) <= timesOf(schedule, run).last &&
+    sequenceAt(schedule, run, position) === sequence;
+  return fits ? { position, underWay } : undefined;
+}
+
+function heldSince(
+  schedule: Schedule,
+  live: LiveRun,
+  { observedAt, since, point }: Sighting,
+  spot: Spot,
+): Instant | undefined {
+  const times = timesOf(schedule, live);
+  if (spot.position === times.last) return undefined;
+  const planned = stayAt(times, spot);
+  // A train may wait at its first station for as long as it likes, until it is due out.
+  const from = spot.position === 0 ? Math.max(since, planned.from) : since;
+  const stayed = observedAt - from;
+  const expected = stayAt(timesOf(schedule, live, live), spot);
+  const tooLong =
+    (point !== undefined && spot.underWay) ||
+    stayed - (planned.until - planned.from) >= HELD_AFTER ||
+    observedAt - expected.until >= HELD_AFTER;
+  return stayed >= HELD_AFTER && tooLong ? from : undefined;
+}
+
+const lateFrom = ({ sequence }: Sighting, delay: number): DelayStep[] => [
+  [sequence, delay, delay],
+];
+
+export function readReport(
+  schedule: Schedule,
+  run: Run,
+  report: Report,
+): Train {
+  const { prediction, sighting } = report;
+  const spot = sighting && spotOf(schedule, run, sighting);
+  const withDelays = (steps: readonly DelayStep[], delaysAt: Instant) => {
+    const live = spreadDelays(schedule, run, steps);
+    if (prediction) {
+      live.cancelled = prediction.cancelled;
+      live.skipped = prediction.skipped
+        .map(sequence => positionFrom(schedule, run, sequence))
+        .filter(position => position < live.arrDelay.length);
+    }
+    return { report, live, delaysAt, spot };
+  };
+  const predicted = () =>
+    withDelays(prediction?.steps ?? [], prediction?.observedAt ?? 0);
+  if (!sighting || !spot) return predicted();
+
+  // A train that is still where it should have left is at least that late.
+  const { observedAt } = sighting;
+  const dueAway = stayAt(timesOf(schedule, run), spot).until;
+  const overdue = Math.max(0, Math.floor((observedAt - dueAway) / SECOND));
+  const predictionHolds =
+    sighting.delay === undefined &&
+    prediction?.steps.length &&
+    observedAt - prediction.observedAt < POSITION_GONE_AFTER;
+  const train = predictionHolds
+    ? predicted()
+    : withDelays(lateFrom(sighting, sighting.delay ?? overdue), observedAt);
+
+  const held = heldSince(schedule, train.live, sighting, spot);
+  if (held === undefined) return train;
+  const understated = delayAt(train.live, spot) < overdue;
+  return {
+    ...(understated
+      ? withDelays(lateFrom(sighting, overdue), observedAt)
+      : train),
+    heldSince: held,
+  };
+}
+
+/** Seconds late for whatever the train does next, or at the first call that is known. */
+export function delayAt(live: LiveRun, { position, underWay }: Spot): number {
+  if (!underWay && position >= live.firstKnown) return live.depDelay[position];
+  const next = Math.max(position + Number(underWay), live.firstKnown);
+  return live.arrDelay.at(next) ?? 0;
+}
