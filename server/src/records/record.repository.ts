@@ -1,3 +1,4 @@
+import { inBatches } from '../storage/batches';
 import type { Database, Migrations } from '../storage/database';
 import type { Image } from './images';
 import type { AnyRow } from './record-kind';
@@ -39,14 +40,6 @@ export interface StoredRow {
   row: AnyRow;
 }
 
-const ROWS_PER_STATEMENT = 500;
-
-function* batches<Item>(items: readonly Item[]) {
-  for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
-    yield items.slice(start, start + ROWS_PER_STATEMENT);
-  }
-}
-
 export function recordRepository(database: Database) {
   const db = database.withTables<Tables>();
   return {
@@ -81,7 +74,7 @@ export function recordRepository(database: Database) {
     },
 
     async putRows(kind: string, rows: readonly StoredRow[]): Promise<void> {
-      for (const batch of batches(rows)) {
+      for (const batch of inBatches(rows)) {
         await db
           .insertInto('records')
           .values(
@@ -101,7 +94,7 @@ export function recordRepository(database: Database) {
     },
 
     async deleteRows(kind: string, rows: readonly StoredRow[]): Promise<void> {
-      for (const batch of batches(rows.map(row => row.position))) {
+      for (const batch of inBatches(rows.map(row => row.position))) {
         await db
           .deleteFrom('records')
           .where('kind', '=', kind)
