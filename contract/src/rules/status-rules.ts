@@ -1,4 +1,4 @@
-import type { LineState } from '../records/status';
+import type { LineState, LineStatus } from '../records/status';
 import {
   calendarDay,
   instantAt,
@@ -58,4 +58,13 @@ export function firstOutsideHours(
     calendarDay(instant, zone) + Number(timeOfDay(instant, zone) > to);
   // When the clocks change, the hour at which they end may not exist, or exist twice.
   return Math.max(instant, instantAt(day, to, zone));
+}
+
+/** A status that the phone has been unable to renew no longer vouches for "normal". */
+export function isOutdated(
+  { state, updatedAt, checkedAt }: LineStatus,
+  now: Instant,
+): boolean {
+  if (state === 'resumed') return now >= Date.parse(updatedAt) + RESUMED_FOR;
+  return state === 'normal' && now >= Date.parse(checkedAt) + SILENT_AFTER;
 }
