@@ -62,9 +62,10 @@ export function firstOutsideHours(
 
 /** A status that the phone has been unable to renew no longer vouches for "normal". */
 export function isOutdated(
-  { state, updatedAt, checkedAt }: LineStatus,
+  { state, updatedAt, checkedAt, silent, offHours }: LineStatus,
   now: Instant,
 ): boolean {
   if (state === 'resumed') return now >= Date.parse(updatedAt) + RESUMED_FOR;
-  return state === 'normal' && now >= Date.parse(checkedAt) + SILENT_AFTER;
+  if (state !== 'normal' || silent || offHours) return false;
+  return now >= Date.parse(checkedAt) + SILENT_AFTER;
 }
