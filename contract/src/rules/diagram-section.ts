@@ -16,7 +16,7 @@ export function sectionRows(
 ): number[] {
   const ways = new Map(rowsOf(diagram, fromStationId).map(row => [row, [row]]));
   for (const [row, way] of ways) {
-    if (diagram.rows[row].stationId === toStationId) return way;
+    if (diagram.rows[row]?.stationId === toStationId) return way;
     for (const [upper, lower] of diagram.tracks) {
       if (upper === row && !ways.has(lower)) ways.set(lower, [...way, lower]);
       if (lower === row && !ways.has(upper) && !diagram.loop) {
@@ -26,6 +26,10 @@ export function sectionRows(
   }
   return [];
 }
+
+/** Each row with the one after it. */
+export const tracksAlong = (rows: readonly number[]): Track[] =>
+  rows.slice(1).map((row, i) => [rows[i] ?? row, row]);
 
 /** A section's items of `diagram.tracks`. One that can't be found stands for the whole line. */
 export function sectionTracks(
@@ -39,9 +43,9 @@ export function sectionTracks(
   // A line that comes back the way it went draws the same rails twice.
   const railsOf = (track: Track) =>
     track
-      .map(row => diagram.rows[row].stationId)
+      .map(row => diagram.rows[row]?.stationId)
       .sort()
       .join('\n');
-  const rails = new Set(rows.slice(1).map((row, i) => railsOf([rows[i], row])));
+  const rails = new Set(tracksAlong(rows).map(railsOf));
   return diagram.tracks.filter(track => rails.has(railsOf(track)));
 }

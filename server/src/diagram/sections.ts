@@ -1,4 +1,9 @@
-import { sectionTracks, type Diagram, type Direction } from '@ttr/contract';
+import {
+  sectionTracks,
+  tracksAlong,
+  type Diagram,
+  type Direction,
+} from '@ttr/contract';
 import {
   membersOf,
   type CallIndex,
@@ -31,7 +36,7 @@ export function sectionsOf(
   function hopsOver(section: Section): CallIndex[] {
     const closed = new Set(tracksOf(section).map(([a, b]) => pairKey(a, b)));
     const overlaps = (rows: readonly number[]) =>
-      rows.some((row, i) => i > 0 && closed.has(pairKey(rows[i - 1], row)));
+      tracksAlong(rows).some(track => closed.has(pairKey(...track)));
     return [...membersOf(schedule.lines.courses, section.line)].flatMap(
       course => {
         const { direction, hops } = layouts.wayOf(course);

@@ -18,10 +18,17 @@ export function feedReferences(network: Network, feed: string) {
     parseDay(date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')),
   );
 
-  const runOf = ({ tripId, startDate, observedAt }: TripMention) =>
+  const runOf = ({
+    tripId,
+    startDate,
+    startTime = '',
+    observedAt,
+  }: TripMention) =>
     findRun(
       schedule,
-      network.findTrip(`${feed}:${tripId}`),
+      network.findTrip(`${feed}:${tripId}`) ??
+        // Each start of a trip that runs by frequency is imported as a trip of its own.
+        network.findTrip(`${feed}:${tripId}@${startTime.padStart(8, '0')}`),
       startDate ? dayOf(startDate) : undefined,
       observedAt,
     );
