@@ -1,3 +1,4 @@
 export * from './fares';
+export * from './plan';
 export * from './schedule';
 export * from './search';

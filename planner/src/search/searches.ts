@@ -12,9 +12,9 @@ export interface SearchRules extends Rules {
   readonly noted?: Obstacles;
 }
 
-/** The riding part of a journey. Its times are ticks, and include the way to and from the gates. */
+/** The riding part of a journey. */
 export interface Path {
-  start: Tick;
+  /** Includes the way from the last gate. */
   finish: Tick;
   rides: TimedRide[];
 }
@@ -25,11 +25,9 @@ const usualSlack = (least: Seconds): Seconds => 15 * 60 + (least >> 2);
 function pathTo(
   terrain: Terrain,
   { obstacles, noted = obstacles }: SearchRules,
-  start: Tick,
   finisher: Label,
 ): Path {
   return {
-    start,
     finish: finisher.time + terrain.toFinish[finisher.node],
     rides: traceRides(terrain, finisher, obstacles, noted),
   };
@@ -52,7 +50,7 @@ export function searchEarliest(
     const horizon = near < turns[0] ? near : end;
     const scan = new Scan(terrain, rules, horizon);
     const finisher = scan.from(start, terrain.starts).at(-1);
-    if (finisher) return pathTo(terrain, rules, start, finisher);
+    if (finisher) return pathTo(terrain, rules, finisher);
     if (horizon === end) return undefined;
   }
 }
@@ -98,7 +96,7 @@ export function searchRange(
   const paths: Path[] = [];
   for (const [start, gates] of startsBetween(terrain, from, limit)) {
     for (const finisher of scan.from(start, gates)) {
-      paths.push(pathTo(terrain, rules, start, finisher));
+      paths.push(pathTo(terrain, rules, finisher));
     }
   }
   return paths.reverse();

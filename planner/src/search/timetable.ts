@@ -1,4 +1,4 @@
-import { DAY_SECONDS } from '@ttr/contract';
+import { DAY_SECONDS, DAY_TURNS_AT, SECOND } from '@ttr/contract';
 import type { Schedule } from '../schedule';
 import { BACKWARD, FORWARD, type Sign } from './bearing';
 import { buildBoard, type Board } from './board';
@@ -6,7 +6,7 @@ import { buildHops, type Hops } from './hops';
 import { scheduledTimes, visitEntries } from './run-times';
 
 /** Raise it whenever `Timetable` changes shape: stored timetables are then prepared again. */
-export const TIMETABLE_FORMAT = 2;
+export const TIMETABLE_FORMAT = 3;
 
 /** A schedule and its search index: nested plain objects of typed arrays, numbers and strings. */
 export interface Timetable {
@@ -16,6 +16,8 @@ export interface Timetable {
   readonly hops: Hops;
   /** How many nights the longest trip runs into; at least one. */
   readonly nights: number;
+  /** 1 if any trip may be under way when the rider's day turns. */
+  readonly runsOvernight: number;
 }
 
 const scheduledBoard = (schedule: Schedule, sign: Sign) =>
@@ -26,12 +28,17 @@ const scheduledBoard = (schedule: Schedule, sign: Sign) =>
   });
 
 export function prepareTimetable(schedule: Schedule): Timetable {
+  const departures = scheduledBoard(schedule, FORWARD);
+  const turn = DAY_TURNS_AT / SECOND;
   const arrivals = scheduledBoard(schedule, BACKWARD);
   return {
     schedule,
-    departures: scheduledBoard(schedule, FORWARD),
+    departures,
     arrivals,
     hops: buildHops(schedule),
     nights: Math.max(1, Math.floor(-arrivals.earliest / DAY_SECONDS)),
+    runsOvernight: Number(
+      departures.earliest < turn || -arrivals.earliest >= DAY_SECONDS + turn,
+    ),
   };
 }

@@ -1,0 +1,5 @@
+export type { Journey, MoveStep, RideStep, Step } from './journey';
+export type { Spot } from './moves';
+export type { FirstTrain, Notice } from './notice';
+export { planJourneys, type Plan } from './plan';
+export type { Dock, Place, PlanRequest, World } from './world';
