@@ -1,11 +1,8 @@
 import {
-  HOUR,
-  lineDiagramSchema,
   lineServiceSchema,
   SECOND,
   trainPositionSchema,
   tripSchema,
-  type LineDiagram,
   type LineService,
   type TrainPosition,
   type Trip,
@@ -20,13 +17,6 @@ export interface RunId {
   tripId: string;
   serviceDate?: string;
 }
-
-export const diagramOf = (lineId: string): Resource<LineDiagram> => ({
-  path: '/diagram',
-  params: { lineId },
-  schema: lineDiagramSchema,
-  freshMs: HOUR,
-});
 
 export const positionsOn = (lineId: string): Resource<TrainPosition[]> => ({
   path: '/positions',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { joinParts, useFormat } from '../../../../shared/format';
 import { QueryView, Screen } from '../../../../shared/ui';
+import { LineBell } from '../../../alert';
 import { TrainSheet } from '../../components/train-sheet/train-sheet.component';
 import { useT } from '../../strings';
 import { LineDrawing } from './line-drawing.component';
@@ -22,6 +23,7 @@ export function PositionViewScreen() {
       title={line ? format.name(line) : t('title')}
       subtitle={joinParts(model.freshness, format.zoneLabel)}
       savedAt={model.positions.fetchedAt}
+      actions={line && <LineBell lineId={lineId} />}
       scroll={false}
       pinned={
         diagram.data && (

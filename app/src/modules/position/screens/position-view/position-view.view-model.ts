@@ -4,9 +4,9 @@ import { refreshResource, useResource } from '../../../../core/backend';
 import { useLines, useLineStatuses } from '../../../../shared/directory';
 import { useFormat, type Format } from '../../../../shared/format';
 import { useScreenParams } from '../../../../shared/navigation';
+import { useDiagram } from '../../../status';
 import { useTrain } from '../../hooks/use-train.hook';
 import {
-  diagramOf,
   positionsOn,
   tripOf,
   type RunId,
@@ -52,7 +52,7 @@ function useChosenTrain(opened: RunId | undefined, positions: TrainPosition[]) {
 export function usePositionViewModel() {
   const { lineId, tripId, serviceDate } = useScreenParams('PositionView');
   const format = useFormat();
-  const diagram = useResource(diagramOf(lineId));
+  const diagram = useDiagram(lineId);
   const positions = useResource(positionsOn(lineId));
   const selection = useChosenTrain(
     tripId === undefined ? undefined : { tripId, serviceDate },
