@@ -77,11 +77,11 @@ export function useRouteDetail() {
     troubleOf: useTroubleOf(isLive ? asOf : undefined),
     kept: useSelector(selectSavedRoutes).find(saved => saved.id === id),
     searchNow: () => startNow(trip),
-    save(label: string | undefined) {
+    save: (label: string | undefined) => {
       dispatch(routeSaved({ id, label, trip, route, ticket, savedAt: asOf }));
       showToast(words.t('routeSaved'));
     },
-    async share() {
+    share: async () => {
       const outcome = await shareText(routeAsText(words, route, ticket));
       if (outcome === 'copied') showToast(words.t('copied'));
       if (outcome === 'failed') showToast(words.t('shareFailed'), 'danger');

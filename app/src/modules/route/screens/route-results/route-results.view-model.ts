@@ -42,7 +42,7 @@ export function useRouteResults() {
     changeSearch,
     refresh: () =>
       search.isNow ? changeSearch(leavingNow(now())) : results.refetch(),
-    follow(lead: Lead) {
+    follow: (lead: Lead) => {
       if (lead === 'form') goBack();
       else if ('lineId' in lead) navigate('LineStatus', lead);
       else changeSearch(lead.search);

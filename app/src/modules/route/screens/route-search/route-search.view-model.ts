@@ -65,12 +65,12 @@ export function useRouteSearch() {
   return {
     fields,
     change,
-    faultOf(field: keyof SearchFields) {
+    faultOf: (field: keyof SearchFields) => {
       const fault = errors[field]?.message as FormFault | undefined;
       return fault && t(`fault.${fault}`);
     },
     submit: () => void form.handleSubmit(start)(),
-    repeat({ from, to, via, modes }: Trip) {
+    repeat: ({ from, to, via, modes }: Trip) => {
       form.reset({ ...BLANK, from, to, modes, via: via ?? null });
       startNow({ from, to, via, modes });
     },
