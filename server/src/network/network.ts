@@ -12,6 +12,14 @@ export interface FeedFacts {
   name: string;
   firstDay: Day;
   lastDay: Day;
+  walkRadius: number;
+  operators: number;
+  lines: number;
+  stations: number;
+  trips: number;
+  stopTimes: number;
+  /** Places where a rider may stay seated from one trip onto another. */
+  links: number;
 }
 
 export interface OperatorFacts extends Named {
@@ -31,6 +39,8 @@ export interface StationFacts extends Named {
   id: string;
   kana: string;
   codes: string[];
+  /** Departures on the busiest day. */
+  size: number;
 }
 
 export interface StopFacts {
@@ -55,6 +65,7 @@ export interface Network {
   readonly stops: readonly StopFacts[];
   /** Service types and headsigns. Label 0 is empty. */
   readonly labels: readonly Named[];
+  /** A trip that frequencies.txt repeats has its start after its id: `feed:T1@08:05:00`. */
   tripId(trip: TripIndex): string;
 
   /** Takes the id of a station or of any of its stops. */
