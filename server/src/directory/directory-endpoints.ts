@@ -58,7 +58,7 @@ export function directoryEndpoints(
         response: { 200: metaSchema },
       },
     },
-    (_request, reply) => sendPrepared(reply, meta.current),
+    async (_request, reply) => sendPrepared(reply, meta.current),
   );
 
   api.get(
@@ -70,7 +70,7 @@ export function directoryEndpoints(
         response: { 200: z.array(stationSchema) },
       },
     },
-    ({ query }, reply) =>
+    async ({ query }, reply) =>
       query.q?.trim()
         ? reply.send(finder.current.search(query.q))
         : sendPrepared(reply, stations.current),
@@ -81,7 +81,7 @@ export function directoryEndpoints(
     {
       schema: { summary: 'Every line', response: { 200: z.array(lineSchema) } },
     },
-    (_request, reply) => sendPrepared(reply, directory.current.lines),
+    async (_request, reply) => sendPrepared(reply, directory.current.lines),
   );
 
   api.get(
@@ -92,6 +92,6 @@ export function directoryEndpoints(
         response: { 200: z.array(operatorSchema) },
       },
     },
-    (_request, reply) => sendPrepared(reply, directory.current.operators),
+    async (_request, reply) => sendPrepared(reply, directory.current.operators),
   );
 }
