@@ -9,13 +9,12 @@ export const linesOf = (
   lines: ReadonlyMap<string, Line>,
 ): Line[] => station.lineIds.flatMap(id => lines.get(id) ?? []);
 
-/** What the signs say beside the name that the rider reads: the kanji, or the reading. */
-export function otherName(station: Station, language: Language): string {
-  if (language === 'en' && station.nameEn) {
-    return station.nameEn === station.name ? '' : station.name;
-  }
-  return station.kana === station.name ? '' : station.kana;
-}
+/** In English, with the kanji that the rider will have to find on the signs. */
+export const signName = (
+  { name, nameEn }: Station,
+  language: Language,
+): string =>
+  language === 'en' && nameEn && nameEn !== name ? `${nameEn} ${name}` : name;
 
 /** Tells a station from its namesakes: its region and operators, and its line if it has only one. */
 export function whereabouts(

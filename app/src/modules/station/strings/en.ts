@@ -7,6 +7,7 @@ export const en = {
   noStationsHint: 'They appear here once a timetable is published.',
   typeToSearch: 'Type a station’s name in kanji, kana or romaji.',
   unknownStation: 'Station not in the current timetable',
+  savedStation: 'Saved station',
   moreOperators: 'and {{count}} more',
 
   favourites: 'Favourites',
@@ -54,7 +55,7 @@ export const en = {
   'hindrance.cancelled': 'Cancelled',
   'hindrance.suspended': 'Suspended',
   'hindrance.held': 'Held',
-  noMoreTrains: 'No more trains for now.',
+  boardFailed: 'Couldn’t get live times for the next trains.',
   noTrainsThatDay: 'No trains leave on this type of day.',
   earlierTrains: 'Earlier trains',
   lastMark: 'Last',
@@ -78,6 +79,7 @@ export const en = {
 
   car: 'Car {{car}}',
   train: 'A train of {{count}} cars',
+  someCars: 'The train’s cars',
   travel: 'Direction of travel',
   frontCar: 'Car {{car}} is at the front',
   'hint.exit': 'Exit',

@@ -11,6 +11,7 @@ export const ja: Translation<typeof en> = {
   noStationsHint: '時刻表が公開されると、ここで検索できます。',
   typeToSearch: '駅名を漢字・かな・ローマ字で入力してください。',
   unknownStation: '現在の時刻表にない駅',
+  savedStation: '保存した駅',
   moreOperators: 'ほか{{count}}社',
 
   favourites: 'お気に入り',
@@ -58,7 +59,7 @@ export const ja: Translation<typeof en> = {
   'hindrance.cancelled': '運休',
   'hindrance.suspended': '運転見合わせ',
   'hindrance.held': '停車中',
-  noMoreTrains: 'しばらく発車する列車はありません。',
+  boardFailed: '次の列車の運行状況を取得できませんでした。',
   noTrainsThatDay: 'この曜日に発車する列車はありません。',
   earlierTrains: '前の時間帯',
   lastMark: '終',
@@ -82,6 +83,7 @@ export const ja: Translation<typeof en> = {
 
   car: '{{car}}号車',
   train: '{{count}}両編成',
+  someCars: '列車の号車',
   travel: '進行方向',
   frontCar: '先頭は{{car}}号車',
   'hint.exit': '出口',

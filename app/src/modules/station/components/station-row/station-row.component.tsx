@@ -2,7 +2,7 @@ import type { Station } from '@ttr/contract';
 import { useLines, useOperators } from '../../../../shared/directory';
 import { useFormat } from '../../../../shared/format';
 import { Row } from '../../../../shared/ui';
-import { linesOf, otherName, whereabouts } from '../../rules/station-names';
+import { linesOf, signName, whereabouts } from '../../rules/station-names';
 import { useT } from '../../strings';
 
 interface Props {
@@ -25,7 +25,7 @@ export function StationRow({ station, onPick, value, starred }: Props) {
   return (
     <Row
       icon={starred ? 'star' : kind}
-      title={`${format.name(station)} ${otherName(station, format.language)}`.trim()}
+      title={signName(station, format.language)}
       subtitle={whereabouts(station, lines, operators, { format, t })}
       value={value}
       onPress={() => onPick(station)}
