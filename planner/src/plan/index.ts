@@ -1,4 +1,10 @@
-export type { Journey, MoveStep, RideStep, Step } from './journey';
+export {
+  sumOfFares,
+  type Journey,
+  type MoveStep,
+  type RideStep,
+  type Step,
+} from './journey';
 export type { Spot } from './moves';
 export type { FirstTrain, Notice } from './notice';
 export { planJourneys, type Plan } from './plan';

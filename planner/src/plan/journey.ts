@@ -46,6 +46,13 @@ export interface Journey {
 export const durationOf = ({ start, finish }: Journey): Seconds =>
   finish - start;
 
+/** Null if any fare is unknown. */
+export const sumOfFares = (steps: readonly Step[]): number | null =>
+  steps.reduce<number | null>(
+    (sum, { fare }) => (sum === null || fare === null ? null : sum + fare),
+    0,
+  );
+
 function startingAt(start: Instant, moves: readonly Move[]): MoveStep[] {
   let clock = start;
   return moves.map(move => ({
@@ -141,10 +148,7 @@ export class JourneyMaker {
       finish: (sign === FORWARD ? arr : -dep) / SECOND,
       transfers: Math.max(0, vehicles.length - 1),
       walking: steps.reduce((sum, step) => sum + secondsOnFoot(step), 0),
-      fare: steps.reduce<number | null>(
-        (sum, { fare }) => (sum === null || fare === null ? null : sum + fare),
-        0,
-      ),
+      fare: sumOfFares(steps),
       currency,
       fareEstimated,
       cycles: steps.some(step => step.mode === 'bike'),

@@ -1,0 +1,3 @@
+import { createTaskRunner } from './plan-task';
+
+export default createTaskRunner();
