@@ -4,9 +4,9 @@ import { Button, EmptyState, Screen, Skeleton } from '../../../../shared/ui';
 import { FeedbackForm } from '../../components/feedback-form/feedback-form.component';
 import { UnsentFeedback } from '../../components/unsent-feedback/unsent-feedback.component';
 import { useT } from '../../strings';
-import { useFeedbackViewModel } from './feedback.view-model';
+import { useFeedbackViewModel, type Stage } from './feedback.view-model';
 
-function Outcome({ stage }: { stage: 'sending' | 'queued' | 'sent' }) {
+function Outcome({ stage }: { stage: Exclude<Stage, 'writing'> }) {
   const t = useT();
   const common = useCommonT();
   if (stage === 'sending') return <Skeleton rows={2} />;

@@ -35,7 +35,9 @@ const draftOf = (writing: Writing): FeedbackDraft => ({
 });
 
 /** How far the feedback that was just handed in has got. */
-function useStage(handedInId: string | undefined) {
+export type Stage = 'writing' | 'sending' | 'queued' | 'sent';
+
+function useStage(handedInId: string | undefined): Stage {
   const drafts = useSelector(feedbackSelectors.drafts);
   const failures = useSelector(feedbackSelectors.failures);
   const online = useOnline();
