@@ -6,11 +6,11 @@ import {
   SECOND,
 } from '@ttr/contract';
 import type { FastifyRequest } from 'fastify';
-import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { Refusal } from '../core/refusal';
 import { bearerToken, type Api } from '../http/api';
 import type { AlertService } from './alert-service';
+import { deviceIdOf } from './device';
 
 const TOKEN = /^[0-9a-f]{32,256}$/i;
 const PING_EVERY = 30 * SECOND;
@@ -22,7 +22,6 @@ const offeredToken = ({ headers }: FastifyRequest) =>
     .find(protocol => protocol.startsWith(BEARER_PROTOCOL_PREFIX))
     ?.slice(BEARER_PROTOCOL_PREFIX.length);
 
-/** The token is random and long, so a plain hash is enough to keep it out of the database. */
 function deviceOf(request: FastifyRequest): string {
   const token = bearerToken(request) ?? offeredToken(request) ?? '';
   if (!TOKEN.test(token)) {
@@ -32,7 +31,7 @@ function deviceOf(request: FastifyRequest): string {
       401,
     );
   }
-  return createHash('sha256').update(token).digest('base64url');
+  return deviceIdOf(token);
 }
 
 function isTimeZone(timeZone: string): boolean {

@@ -1,4 +1,5 @@
 import type { Instant, LineState } from '@ttr/contract';
+import { append } from '../core/multimap';
 import type { Bulletin, Headline } from '../status';
 
 /** Notices are not pushed, so a line that has only a notice counts as normal. */
@@ -82,9 +83,7 @@ export class ChangeLog {
 
   append(changes: readonly Change[]): void {
     for (const change of changes) {
-      const its = this.byLine.get(change.lineId) ?? [];
-      its.push(change);
-      this.byLine.set(change.lineId, its);
+      append(this.byLine, change.lineId, change);
       this.newest = change;
     }
   }

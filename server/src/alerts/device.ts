@@ -1,4 +1,5 @@
 import type { DeviceSettings, Instant } from '@ttr/contract';
+import { createHash } from 'node:crypto';
 import type { AlertState, ChangeLog } from './change-log';
 
 /** What a rider has been told about one line. */
@@ -20,6 +21,10 @@ export interface Device {
   /** When it was last brought up to date. Nothing is sent as of an earlier time. */
   settledAt: Instant;
 }
+
+/** The token is random and long, so a plain hash is enough to keep it out of the database. */
+export const deviceIdOf = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');
 
 /** A rider who starts watching a line has just seen its state, and needn't be told it. */
 export function withSettings(

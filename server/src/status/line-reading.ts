@@ -4,6 +4,7 @@ import {
   type Instant,
   type LineState,
 } from '@ttr/contract';
+import { append } from '../core/multimap';
 import {
   latest,
   phaseOf,
@@ -75,11 +76,7 @@ export function readLines(
   const reportsOf = new Map<string, Report[]>();
   for (const report of reports) {
     const named = report.revisions.flatMap(({ facts }) => facts.lineIds);
-    for (const lineId of new Set(named)) {
-      const list = reportsOf.get(lineId) ?? [];
-      list.push(report);
-      reportsOf.set(lineId, list);
-    }
+    for (const lineId of new Set(named)) append(reportsOf, lineId, report);
   }
   return new Map(
     [...reportsOf].map(([lineId, its]) => [lineId, readLine(lineId, its, now)]),

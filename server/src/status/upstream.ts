@@ -6,10 +6,12 @@ import {
   type Schedule,
   type TripIndex,
 } from '@ttr/planner';
+import { memoise } from '../core/memoise';
+import { append } from '../core/multimap';
 import type { Directory } from '../directory';
 import type { LineReading } from './line-reading';
 
-const known = new WeakMap<Schedule, Map<LineIndex, LineIndex[]>>();
+const known = new WeakMap<Schedule, (line: LineIndex) => LineIndex[]>();
 
 /** Follows each train to its end, since one may cross three railways. */
 function followTrains(schedule: Schedule, line: LineIndex): LineIndex[] {
@@ -28,10 +30,11 @@ function followTrains(schedule: Schedule, line: LineIndex): LineIndex[] {
 }
 
 function linesFedBy(schedule: Schedule, line: LineIndex): LineIndex[] {
-  const byLine = known.get(schedule) ?? new Map<LineIndex, LineIndex[]>();
-  const fed = byLine.get(line) ?? followTrains(schedule, line);
-  known.set(schedule, byLine.set(line, fed));
-  return fed;
+  const follow =
+    known.get(schedule) ??
+    memoise((from: LineIndex) => followTrains(schedule, from));
+  known.set(schedule, follow);
+  return follow(line);
 }
 
 /** For each line, the troubled lines whose trains run onto it, unless it shares their incident. */
@@ -46,7 +49,7 @@ export function upstreamTrouble(
     for (const fed of linesFedBy(network.schedule, line)) {
       const { id } = lines[fed];
       if (readings.get(id)?.open.includes(open[0])) continue;
-      upstream.set(id, [...(upstream.get(id) ?? []), lineId]);
+      append(upstream, id, lineId);
     }
   }
   return upstream;

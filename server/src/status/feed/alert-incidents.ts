@@ -1,5 +1,6 @@
 import { MAX_WORDING_LENGTH, SECOND, type IncidentInput } from '@ttr/contract';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
+import { getOrAdd } from '../../core/multimap';
 import { isoIn } from '../present-incident';
 import type { Atlas } from '../section';
 import { scopesOf } from './alert-scope';
@@ -68,9 +69,12 @@ function partsOf(atlas: Atlas, feed: string, alert: Alert): IncidentInput[] {
     const { lineId, partial, ...place } = scope;
     const state = (partial ? undefined : STATES[alert.effect ?? 0]) ?? 'info';
     const key = JSON.stringify([state, place]);
-    const part = parts.get(key) ?? { lineIds: [], state, ...place };
+    const part = getOrAdd(parts, key, (): IncidentInput => ({
+      lineIds: [],
+      state,
+      ...place,
+    }));
     part.lineIds.push(lineId);
-    parts.set(key, part);
   }
   return [...parts.values()];
 }

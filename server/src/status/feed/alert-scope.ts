@@ -1,6 +1,7 @@
 import type { Direction, IncidentInput } from '@ttr/contract';
 import { lineOf, type LineIndex } from '@ttr/planner';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
+import { append } from '../../core/multimap';
 import type { Atlas } from '../section';
 
 type Selector = transit_realtime.IEntitySelector;
@@ -117,9 +118,7 @@ export function scopesOf(
   const byLine = new Map<LineIndex, Selector[]>();
   for (const selector of selectors) {
     for (const line of linesSelected(atlas, feed, selector)) {
-      const its = byLine.get(line) ?? [];
-      its.push(selector);
-      byLine.set(line, its);
+      append(byLine, line, selector);
     }
   }
   return [...byLine].map(([line, its]) => scopeOn(atlas, feed, line, its));

@@ -41,7 +41,8 @@ export const en = {
   stationsBetween: '{{count}} stations',
   stationsBetween_one: '{{count}} station',
   upstream: 'Trains from these lines run through',
-  'upstream.hint': 'Their delays may spread to this line.',
+  'upstream.hint':
+    'Through trains may be late or stopped, and delays may spread here.',
   otherIncidents: 'Also on this line',
   updates: 'Updates',
   planned: 'Planned',

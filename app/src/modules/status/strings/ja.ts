@@ -42,7 +42,8 @@ export const ja: Translation<typeof en> = {
   'section.label': '影響区間：{{from}}から{{to}}まで',
   stationsBetween: '{{count}}駅',
   upstream: '直通運転している路線',
-  'upstream.hint': 'この路線にも遅れが広がる場合があります。',
+  'upstream.hint':
+    '直通列車の遅れや運休により、この路線にも影響が出る場合があります。',
   otherIncidents: 'この路線のその他の情報',
   updates: 'これまでの経過',
   planned: '今後の予定',

@@ -39,7 +39,10 @@ export function NotificationSettingsScreen() {
           tone="warning"
           icon="notifications-off-outline"
           message={t('refused')}
-          action={{ label: common('openSettings'), onPress: openAppSettings }}
+          action={{
+            label: common('openSettings'),
+            onPress: () => void openAppSettings(),
+          }}
         />
       )}
       {settings.unsent && settings.pushEnabled && (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { joinParts, useFormat } from '../../../../shared/format';
+import { useCommonT } from '../../../../shared/i18n';
 import { navigate } from '../../../../shared/navigation';
 import { LineBadge, LineStatePill, Row } from '../../../../shared/ui';
 import { isUnconfirmed, type LineEntry } from '../../rules/line-entry';
@@ -9,7 +10,7 @@ const MOST_LETTERS = 70;
 
 const shortened = (text: string) =>
   text.length > MOST_LETTERS
-    ? `${[...text].slice(0, MOST_LETTERS).join('')}…`
+    ? `${Array.from(text).slice(0, MOST_LETTERS).join('')}…`
     : text;
 
 interface Props extends LineEntry {
@@ -22,9 +23,11 @@ export const LineRow = memo(function LineRow({
   ...entry
 }: Props) {
   const t = useT();
+  const common = useCommonT();
   const format = useFormat();
   const { line, operator, status } = entry;
   const isNormal = status.state === 'normal';
+  const time = format.moment(status.updatedAt);
   // Their summaries already name a time.
   const timed = status.state === 'resumed' || isUnconfirmed(entry);
 
@@ -38,7 +41,8 @@ export const LineRow = memo(function LineRow({
           ? t('row.upstream')
           : shortened(format.text(status, 'summary')),
         isNormal && status.planned && t('row.planned'),
-        !timed && format.moment(status.updatedAt),
+        !timed &&
+          (status.expectedResumeAt ? common('updatedAt', { time }) : time),
       )}
       trailing={<LineStatePill status={status} />}
       onPress={() => navigate('LineStatus', { lineId: line.id })}
