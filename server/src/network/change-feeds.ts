@@ -48,6 +48,15 @@ function joining(feed: NewFeed, others: readonly ImportedFeed[]): ImportedFeed {
       `"${feed.name}" keeps ${feed.timeZone} time, but "${stranger.name}" keeps ${stranger.timeZone} time. A data folder has one time zone: import it into another.`,
     );
   }
+  const [currency, other] = new Set(
+    [...others, feed].flatMap(({ fares }) => fares.map(fare => fare.currency)),
+  );
+  if (other) {
+    throw new Refusal(
+      'other-currency',
+      `"${feed.name}" would mix fares in ${currency} and ${other}. A data folder has one currency.`,
+    );
+  }
   const last = Math.max(0, ...others.map(other => other.importNumber));
   return { ...feed, importNumber: last + 1 };
 }

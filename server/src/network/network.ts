@@ -1,5 +1,6 @@
 import type { Day, Named } from '@ttr/contract';
 import type {
+  FeedFares,
   LineIndex,
   Schedule,
   StationIndex,
@@ -57,6 +58,7 @@ export interface Network {
   /** Its typed arrays lie in one SharedArrayBuffer, so posting it to a worker copies nothing. */
   readonly timetable: Timetable;
   readonly schedule: Schedule;
+  readonly feedFares: FeedFares;
 
   readonly operators: readonly OperatorFacts[];
   /** These lists are in the order of the schedule's indexes. */

@@ -3,7 +3,7 @@ import type { Network } from './network';
 import { readTextTable, type TextTable } from './text-table';
 
 /** Raise it whenever `PreparedNetwork` or the rules of joining change: it is then prepared again. */
-const JOIN_FORMAT = 1;
+const JOIN_FORMAT = 2;
 
 export const NETWORK_FORMAT = `${JOIN_FORMAT}.${TIMETABLE_FORMAT}`;
 
@@ -11,7 +11,7 @@ export const NETWORK_FORMAT = `${JOIN_FORMAT}.${TIMETABLE_FORMAT}`;
 export interface PreparedNetwork extends Pick<
   Network,
   | 'feeds'
-  | 'timetable'
+  | 'timetable' | 'feedFares'
   | 'operators'
   | 'lines'
   | 'stations'

@@ -1,82 +1,15 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join, posix, sep } from 'node:path';
-import { promisify } from 'node:util';
-import { crc32 } from 'node:zlib';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 import { brokenFeed, feedTooLarge, LIMITS } from './faults';
-
-export interface FeedFile {
-  /** Within the zip or folder, with forward slashes. */
-  path: string;
-  size: number;
-  read(): AsyncIterable<Buffer>;
-}
-
-interface Container {
-  files: FeedFile[];
-  close(): void;
-}
-
-export interface FeedFiles {
-  /** By lower-case name without its extension, such as `stop_times`. */
-  tables: ReadonlyMap<string, FeedFile>;
-  close(): void;
-}
+import { openZip, type FeedFile } from './zip';
 
 const TABLE_FILE = /(?:^|\/)(\w+)\.(?:txt|csv)$/i;
 
 const tableOf = (path: string) => TABLE_FILE.exec(path)?.[1].toLowerCase();
 
-const causeOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);
-
-async function* readEntry(zip: ZipFile, entry: Entry) {
-  let checksum = 0;
-  try {
-    const stream = await promisify(zip.openReadStream.bind(zip))(entry);
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
-      checksum = crc32(chunk, checksum);
-      yield chunk;
-    }
-    if (checksum !== entry.crc32) throw new Error('wrong checksum');
-  } catch (error) {
-    throw brokenFeed(
-      `${entry.fileName} cannot be unzipped (${causeOf(error)}). Zip or fetch the feed again.`,
-    );
-  }
-}
-
-const entriesOf = (zip: ZipFile) =>
-  new Promise<Entry[]>((resolve, reject) => {
-    const entries: Entry[] = [];
-    zip.on('entry', (entry: Entry) => entries.push(entry));
-    zip.on('end', () => resolve(entries)).on('error', reject);
-  });
-
-async function openZip(path: string): Promise<Container> {
-  let zip: ZipFile | undefined;
-  try {
-    const open = promisify<string, Options, ZipFile>(yauzl.open);
-    const opened = (zip = await open(path, { autoClose: false }));
-    if (opened.entryCount > LIMITS.filesInZip) {
-      throw new Error(`it holds more than ${LIMITS.filesInZip} files`);
-    }
-    const files = (await entriesOf(opened)).map(entry => ({
-      path: entry.fileName,
-      // yauzl fails a stream that outgrows this, so the size limit can trust it.
-      size: entry.uncompressedSize,
-      read: () => readEntry(opened, entry),
-    }));
-    return { files, close: () => opened.close() };
-  } catch (error) {
-    zip?.close();
-    throw brokenFeed(`${path} cannot be read as a zip: ${causeOf(error)}`);
-  }
-}
-
 /** The folder's files and those one level down, where unzipping often leaves them. */
-async function openFolder(root: string): Promise<Container> {
+async function openFolder(root: string): Promise<FeedFile[]> {
   const list = (folder: string) => readdir(folder, { withFileTypes: true });
   const paths: string[] = [];
   for (const entry of await list(root)) {
@@ -90,7 +23,7 @@ async function openFolder(root: string): Promise<Container> {
     const { size } = await stat(join(root, native));
     files.push({ path, size, read: () => createReadStream(join(root, path)) });
   }
-  return { files, close: () => undefined };
+  return files;
 }
 
 /** The one folder that holds the feed, however deep it was zipped. */
@@ -127,14 +60,10 @@ function tablesIn(path: string, files: readonly FeedFile[]) {
   return tables;
 }
 
-export async function openFeedFiles(path: string): Promise<FeedFiles> {
+/** A feed's files, by lower-case name without the extension, such as `stop_times`. */
+export async function findTables(path: string): Promise<Map<string, FeedFile>> {
   const found = await stat(path).catch(() => undefined);
   if (!found) throw brokenFeed(`There is no file or folder at ${path}.`);
-  const container = await (found.isDirectory() ? openFolder : openZip)(path);
-  try {
-    return { ...container, tables: tablesIn(path, container.files) };
-  } catch (error) {
-    container.close();
-    throw error;
-  }
+  const open = found.isDirectory() ? openFolder : openZip;
+  return tablesIn(path, await open(path));
 }

@@ -2,7 +2,7 @@ import { readServices } from './calendar';
 import { readFares } from './fares';
 import { brokenFeed, type SkippedRows } from './faults';
 import type { Feed } from './feed';
-import { openFeedFiles, type FeedFile } from './feed-files';
+import { findTables } from './feed-files';
 import { readAgencies, readRoutes } from './routes';
 import { readStopTimes } from './stop-times';
 import { readStops } from './stops';
@@ -13,7 +13,7 @@ import { Labels, readFrequencies, readTrips } from './trips';
 
 const REQUIRED = ['agency', 'stops', 'routes', 'trips', 'stop_times'];
 
-function checkComplete(tables: ReadonlyMap<string, FeedFile>) {
+function checkComplete(tables: ReadonlyMap<string, unknown>) {
   const missing = REQUIRED.filter(table => !tables.has(table));
   if (!tables.has('calendar') && !tables.has('calendar_dates')) {
     missing.push('calendar');
@@ -63,12 +63,8 @@ export async function readFeed(
   path: string,
   options: ReadOptions = {},
 ): Promise<{ feed: Feed; skipped: SkippedRows[] }> {
-  const files = await openFeedFiles(path);
-  try {
-    checkComplete(files.tables);
-    const reader = new TableReader(files.tables, options);
-    return { feed: await readTables(reader), skipped: reader.skipped.files };
-  } finally {
-    files.close();
-  }
+  const tables = await findTables(path);
+  checkComplete(tables);
+  const reader = new TableReader(tables, options);
+  return { feed: await readTables(reader), skipped: reader.skipped.files };
 }

@@ -1,7 +1,7 @@
 import { BadRow, brokenFeed, feedTooLarge, LIMITS, SkipLog } from './faults';
-import type { FeedFile } from './feed-files';
 import { readRecords } from './records';
 import { Row } from './row';
+import type { FeedFile } from './zip';
 
 export interface ReadOptions {
   encoding?: string;

@@ -7,6 +7,7 @@ import { boardingOf, type PlannerStop } from './boarding';
 import { servicesOf } from './calendars';
 import { joinChanges } from './changes';
 import { linesOf, operatorsOf, stationOf, surveyFeed } from './facts';
+import { joinFares } from './fare-books';
 import { placeFeeds, type ImportedFeed } from './imported-feed';
 import { linksOf } from './links';
 import { joinPlaces } from './places';
@@ -58,6 +59,7 @@ export function joinFeeds(imported: readonly ImportedFeed[]): PreparedNetwork {
   return {
     feeds: parts.map(part => part.facts),
     timetable: prepareTimetable(schedule),
+    feedFares: joinFares(feeds, stops.map(stop => stop.place)),
     operators: feeds.flatMap(operatorsOf),
     lines,
     stations: stations.map((complex, i) => stationOf(complex, sizes[i])),
