@@ -1,5 +1,12 @@
 import { DAY_SECONDS, type Ticket } from '@ttr/contract';
-import { callAt, departureAt, lineOf, type Position, type Ride, type Schedule } from '../schedule';
+import {
+  callAt,
+  departureAt,
+  lineOf,
+  type Position,
+  type Ride,
+  type Schedule,
+} from '../schedule';
 import { ANY, type FareBook, type FeedFare, type FeedFares } from './tariff';
 
 /** The first rule at or after this origin and destination. */
@@ -7,7 +14,8 @@ function firstRule({ rules }: FareBook, origin: number, destination: number) {
   let [low, high] = [0, rules.fare.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    const order = rules.origin[middle] - origin || rules.destination[middle] - destination;
+    const order =
+      rules.origin[middle] - origin || rules.destination[middle] - destination;
     if (order < 0) low = middle + 1;
     else high = middle;
   }
@@ -22,7 +30,8 @@ function faresOn(book: FareBook, from: number, to: number, line: number) {
     for (const destination of [to, ANY]) {
       const end = firstRule(book, origin, destination + 1);
       for (let i = firstRule(book, origin, destination); i < end; i++) {
-        if (rules.line[i] === line || rules.line[i] === ANY) fares.push(rules.fare[i]);
+        if (rules.line[i] === line || rules.line[i] === ANY)
+          fares.push(rules.fare[i]);
       }
     }
   }
@@ -50,7 +59,8 @@ export function feedPrice(
   function passesExactly(zones: readonly number[]) {
     const passed = new Set<number>();
     for (const ride of rides) {
-      for (let at = ride.board; at <= ride.alight; at++) passed.add(zoneAt(ride, at));
+      for (let at = ride.board; at <= ride.alight; at++)
+        passed.add(zoneAt(ride, at));
     }
     passed.delete(ANY);
     return passed.size === zones.length && zones.every(z => passed.has(z));
@@ -59,8 +69,10 @@ export function feedPrice(
   const allows = (fare: FeedFare) =>
     (fare.transfers === ANY || boardings.length - 1 <= fare.transfers) &&
     (fare.seconds === ANY ||
-      leaves(boardings[boardings.length - 1]) - leaves(first) <= fare.seconds) &&
-    (fare.agency === ANY || lines.every(line => agency[line] === fare.agency)) &&
+      leaves(boardings[boardings.length - 1]) - leaves(first) <=
+        fare.seconds) &&
+    (fare.agency === ANY ||
+      lines.every(line => agency[line] === fare.agency)) &&
     (fare.zones.length === 0 || passesExactly(fare.zones));
 
   const [from, to] = [zoneAt(first, first.board), zoneAt(last, last.alight)];

@@ -1,6 +1,13 @@
 import type { Ticket } from '@ttr/contract';
 import type { Ride, Schedule } from '../schedule';
-import { byDistance, measure, shareOut, splitRides, type MeasuredRide, type Stretch } from './stretches';
+import {
+  byDistance,
+  measure,
+  shareOut,
+  splitRides,
+  type MeasuredRide,
+  type Stretch,
+} from './stretches';
 import type { Tariff } from './tariff';
 import { ticketsFor } from './tickets';
 
@@ -26,7 +33,8 @@ function surchargesFor(
 ): Stretch[] {
   return splitRides(
     rides,
-    (before, ride) => ride.staySeated && surcharged[ride.trip] === surcharged[before.trip],
+    (before, ride) =>
+      ride.staySeated && surcharged[ride.trip] === surcharged[before.trip],
   ).map(part => {
     const table = surcharged[part[0].trip];
     return table

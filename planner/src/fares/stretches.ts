@@ -16,7 +16,11 @@ export interface Stretch {
   estimated: boolean;
 }
 
-export function measure(schedule: Schedule, tariff: Tariff, ride: Ride): MeasuredRide {
+export function measure(
+  schedule: Schedule,
+  tariff: Tariff,
+  ride: Ride,
+): MeasuredRide {
   const { trip, day, board, alight, staySeated } = ride;
   const end = callAt(schedule, trip, alight);
   let metres = 0;
@@ -39,13 +43,18 @@ export function splitRides(
 ): MeasuredRide[][] {
   const parts: MeasuredRide[][] = [];
   rides.forEach((ride, i) => {
-    if (i > 0 && goesWith(rides[i - 1], ride)) parts[parts.length - 1].push(ride);
+    if (i > 0 && goesWith(rides[i - 1], ride))
+      parts[parts.length - 1].push(ride);
     else parts.push([ride]);
   });
   return parts;
 }
 
-export function byDistance(bands: Bands, rides: readonly MeasuredRide[], ticket: Ticket): Stretch {
+export function byDistance(
+  bands: Bands,
+  rides: readonly MeasuredRide[],
+  ticket: Ticket,
+): Stretch {
   const metres = metresOf(rides);
   const band = bands.find(({ upToMetres }) => metres <= upToMetres);
   const distanceMatters = band !== undefined && bands.length > 1;

@@ -1,7 +1,13 @@
 import type { Ticket } from '@ttr/contract';
 import { stationAt, type Schedule } from '../schedule';
 import { feedPrice } from './feed-fares';
-import { byDistance, metresOf, splitRides, type MeasuredRide, type Stretch } from './stretches';
+import {
+  byDistance,
+  metresOf,
+  splitRides,
+  type MeasuredRide,
+  type Stretch,
+} from './stretches';
 import { ANY, type Tariff } from './tariff';
 
 /** Dearer than any journey, so that a known price always beats an unknown one. */
@@ -39,7 +45,8 @@ function discountBetween(
   const [off, on] = [before.rides[before.rides.length - 1], after.rides[0]];
   const discount = discounts.find(
     ({ groups: [a, b], stations, upToMetres }) =>
-      ((a === off.group && b === on.group) || (a === on.group && b === off.group)) &&
+      ((a === off.group && b === on.group) ||
+        (a === on.group && b === off.group)) &&
       Math.max(metresOf(before.rides), metresOf(after.rides)) <= upToMetres &&
       (stations.length === 0 ||
         stations.includes(stationAt(schedule, off.trip, off.alight)) ||
@@ -59,7 +66,8 @@ export function ticketsFor(
   const tickets = splitRides(
     rides,
     (before, { group, staySeated }) =>
-      group === before.group && (group === ANY || staySeated || !groups[group].perBoarding),
+      group === before.group &&
+      (group === ANY || staySeated || !groups[group].perBoarding),
   ).flatMap(part =>
     part[0].group === ANY
       ? feedTickets(schedule, tariff, part, ticket)
@@ -67,7 +75,12 @@ export function ticketsFor(
   );
   for (let i = 1; i < tickets.length; i++) {
     const later = tickets[i];
-    const discount = discountBetween(schedule, tariff, [tickets[i - 1], later], ticket);
+    const discount = discountBetween(
+      schedule,
+      tariff,
+      [tickets[i - 1], later],
+      ticket,
+    );
     if (discount === 0 || later.price === null) continue;
     later.price = Math.max(0, later.price - discount);
     // A ticket earns one discount, not one at each end.

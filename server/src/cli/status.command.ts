@@ -1,4 +1,10 @@
-import { calendarDay, formatDay, formatInstant, type Day, type Instant } from '@ttr/contract';
+import {
+  calendarDay,
+  formatDay,
+  formatInstant,
+  type Day,
+  type Instant,
+} from '@ttr/contract';
 import { Command } from 'commander';
 import { openStores } from '../backend';
 import { runningClock } from '../core/clock';
@@ -48,7 +54,10 @@ export const statusCommand = new Command('status')
     try {
       const network = stores.network.current;
       const lastHeard = await readLastHeard(stores.db);
-      const lines = [...feedLines(network, clock.now()), ...sourceLines(network, lastHeard)];
+      const lines = [
+        ...feedLines(network, clock.now()),
+        ...sourceLines(network, lastHeard),
+      ];
       console.log(lines.join('\n'));
     } finally {
       await stores.close();

@@ -7,9 +7,14 @@ interface PriceRow {
 
 export const metresIn = (km: number): number => Math.round(km * 1000);
 
-export const pricesOf = ({ ic, paper = ic }: PriceRow): Prices => ({ ic, paper });
+export const pricesOf = ({ ic, paper = ic }: PriceRow): Prices => ({
+  ic,
+  paper,
+});
 
-export const bandsOf = (rows: readonly (PriceRow & { upToKm: number })[]): Bands =>
+export const bandsOf = (
+  rows: readonly (PriceRow & { upToKm: number })[],
+): Bands =>
   rows
     .map(row => ({ ...pricesOf(row), upToMetres: metresIn(row.upToKm) }))
     .sort((a, b) => a.upToMetres - b.upToMetres);

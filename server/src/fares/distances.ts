@@ -33,7 +33,10 @@ export function measureHops(
   const { schedule } = network;
   const { calls, courses, stations } = schedule;
   const posts = postsByLine(network, rows);
-  const pointOf = (at: StationIndex) => ({ lat: stations.lat[at], lon: stations.lon[at] });
+  const pointOf = (at: StationIndex) => ({
+    lat: stations.lat[at],
+    lon: stations.lon[at],
+  });
   const hopMetres = new Int32Array(calls.stop.length);
   const hopEstimated = new Uint8Array(calls.stop.length);
 
@@ -45,7 +48,8 @@ export function measureHops(
     const straight = metresBetween(pointOf(from), pointOf(to));
     let posted = Infinity;
     for (const a of onLine.get(from) ?? []) {
-      for (const b of onLine.get(to) ?? []) posted = Math.min(posted, Math.abs(a - b));
+      for (const b of onLine.get(to) ?? [])
+        posted = Math.min(posted, Math.abs(a - b));
     }
     const known = isPlausible(posted, straight);
     hopMetres[call] = known ? posted : Math.round(straight * WINDING);

@@ -3,12 +3,20 @@ import { groupBy } from '../core/multimap';
 import type { Network } from '../network';
 import type { RowOf } from '../records';
 import { bandsOf, metresIn, plainName, pricesOf } from './bands';
-import type { fareBandsKind, fareDiscountsKind, fareGroupsKind } from './fare-kinds';
+import type {
+  fareBandsKind,
+  fareDiscountsKind,
+  fareGroupsKind,
+} from './fare-kinds';
 
 type GroupRow = RowOf<typeof fareGroupsKind>;
 type DiscountRow = RowOf<typeof fareDiscountsKind>;
 
-function discountOf(network: Network, groups: readonly GroupRow[], row: DiscountRow): Discount[] {
+function discountOf(
+  network: Network,
+  groups: readonly GroupRow[],
+  row: DiscountRow,
+): Discount[] {
   const [a, b] = [row.fareGroup, row.otherGroup].map(name =>
     groups.findIndex(group => plainName(group.fareGroup) === plainName(name)),
   );

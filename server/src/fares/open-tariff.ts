@@ -31,7 +31,10 @@ export function openTariff({
     assignGroups,
   );
   const hops = derive([network, records.rows(kilometrePostsKind)], measureHops);
-  const surcharges = derive([network, records.rows(surchargesKind)], assignSurcharges);
+  const surcharges = derive(
+    [network, records.rows(surchargesKind)],
+    assignSurcharges,
+  );
   return derive(
     [network, groups, hops, surcharges],
     ({ feedFares }, groups, hops, surcharges) => ({

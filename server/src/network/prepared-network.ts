@@ -11,7 +11,8 @@ export const NETWORK_FORMAT = `${JOIN_FORMAT}.${TIMETABLE_FORMAT}`;
 export interface PreparedNetwork extends Pick<
   Network,
   | 'feeds'
-  | 'timetable' | 'feedFares'
+  | 'timetable'
+  | 'feedFares'
   | 'operators'
   | 'lines'
   | 'stations'

@@ -41,14 +41,16 @@ function bookOf(feed: PlacedFeed): FareBook {
   });
   return {
     currency: feed.fares.at(0)?.currency ?? '',
-    fares: feed.fares.map(({ price, icPrice, agency, transfers, seconds }, i) => ({
-      paper: price,
-      ic: icPrice,
-      agency,
-      transfers,
-      seconds,
-      zones: [...new Set(zonesOf.get(i))],
-    })),
+    fares: feed.fares.map(
+      ({ price, icPrice, agency, transfers, seconds }, i) => ({
+        paper: price,
+        ic: icPrice,
+        agency,
+        transfers,
+        seconds,
+        zones: [...new Set(zonesOf.get(i))],
+      }),
+    ),
     rules: rulesOf(feed),
   };
 }
@@ -57,7 +59,10 @@ function bookOf(feed: PlacedFeed): FareBook {
 const zoneOf = ({ row, parent }: Place) =>
   row.zone === NONE ? (parent?.row.zone ?? NONE) : row.zone;
 
-export const joinFares = (feeds: readonly PlacedFeed[], stops: readonly Place[]): FeedFares => ({
+export const joinFares = (
+  feeds: readonly PlacedFeed[],
+  stops: readonly Place[],
+): FeedFares => ({
   books: feeds.map(bookOf),
   book: new Int32Array(feeds.flatMap((feed, i) => feed.routes.map(() => i))),
   agency: new Int32Array(feeds.flatMap(feed => feed.routes.map(r => r.agency))),

@@ -59,7 +59,10 @@ export function joinFeeds(imported: readonly ImportedFeed[]): PreparedNetwork {
   return {
     feeds: parts.map(part => part.facts),
     timetable: prepareTimetable(schedule),
-    feedFares: joinFares(feeds, stops.map(stop => stop.place)),
+    feedFares: joinFares(
+      feeds,
+      stops.map(stop => stop.place),
+    ),
     operators: feeds.flatMap(operatorsOf),
     lines,
     stations: stations.map((complex, i) => stationOf(complex, sizes[i])),
