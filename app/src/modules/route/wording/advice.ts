@@ -9,7 +9,8 @@ import type { Words } from './words';
 export type Lead = { search: Partial<Search> } | { lineId: string } | 'form';
 
 export interface Advice {
-  tone: Tone;
+  /** Advice with a tone is a note above the routes. Without one, it is the answer itself. */
+  tone?: Tone;
   icon: IconName;
   title: string;
   message: string;
@@ -53,7 +54,6 @@ function firstTrain(
 ): Advice {
   const { t, format } = words;
   const heading = {
-    tone: 'primary',
     icon: 'moon-outline',
     title: t(kind === 'no-more-today' ? 'noMoreToday' : 'beforeFirstTrain'),
   } as const;
@@ -82,7 +82,6 @@ function nearestTonight(
   const to = toPlace({ ...nearest, id: nearest.stationId });
   return [
     {
-      tone: 'primary',
       icon: 'walk-outline',
       title: t('nearestTonight', { place }),
       message: t('nearestTonightHelp', {
@@ -133,7 +132,7 @@ export function adviceFor(
   search: Search,
 ): Advice[] {
   const { t, format } = words;
-  const deadEnd = { tone: 'neutral', action: backToForm(words) } as const;
+  const action = backToForm(words);
   switch (notice.kind) {
     case 'last-train':
       return [lastTrain(words, notice, search)];
@@ -145,7 +144,7 @@ export function adviceFor(
       return [waitOrGoRound(words, notice)];
     case 'no-route': {
       const [title, message] = [t('noRoute'), t('noRouteHelp')];
-      return [{ ...deadEnd, icon: 'search-outline', title, message }];
+      return [{ icon: 'search-outline', title, message, action }];
     }
     case 'outside-timetable': {
       const title = t('outsideTimetable');
@@ -153,7 +152,7 @@ export function adviceFor(
         from: format.fullDate(parseDay(notice.from)),
         to: format.fullDate(parseDay(notice.to)),
       });
-      return [{ ...deadEnd, icon: 'calendar-outline', title, message }];
+      return [{ icon: 'calendar-outline', title, message, action }];
     }
   }
 }

@@ -4,13 +4,8 @@ import type { Colour } from '../../../../shared/theme';
 import { Icon, STATE_LOOKS, Text } from '../../../../shared/ui';
 import type { Segment } from '../../rules/bar-layout';
 import type { TroubleOf } from '../../rules/journey';
-import { MODE_LOOKS } from '../mode-looks';
-import {
-  BLOCKED_FILL,
-  ON_BLOCK,
-  STRIPE_PITCH,
-  useStyles,
-} from './timeline-bar.style';
+import { MODE_LOOKS, ON_MODE_FILL } from '../mode-looks';
+import { BLOCKED_FILL, STRIPE_PITCH, useStyles } from './timeline-bar.style';
 
 /** The widths from which a block has room for its label, and for the mode's icon beside that. */
 const ROOM = { code: { label: 0, icon: 48 }, name: { label: 40, icon: 104 } };
@@ -49,7 +44,7 @@ export function RideBlock({
       {blocked && <Stripes width={width} />}
       <View style={styles.blockLabel}>
         {(!label || width >= room.icon) && (
-          <Icon name={icon} size={14} tint={ON_BLOCK} />
+          <Icon name={icon} size={14} tint={ON_MODE_FILL} />
         )}
         {label && (
           <Text

@@ -1,6 +1,6 @@
 import { makeStyles } from '../../../../shared/theme';
+import { ON_MODE_FILL } from '../mode-looks';
 
-export const ON_BLOCK = '#ffffff';
 export const BLOCKED_FILL = '#6e6e73';
 export const STRIPE_PITCH = 14;
 
@@ -43,7 +43,7 @@ export const useStyles = makeStyles(({ colours, radius }) => {
       gap: 3,
       paddingHorizontal: 2,
     },
-    blockText: { flexShrink: 1, color: ON_BLOCK },
+    blockText: { flexShrink: 1, color: ON_MODE_FILL },
     // The hairline keeps a blue line apart from the blue of rail.
     band: { height: 8, borderTopWidth: 1, borderColor: colours.card },
     stripe: {

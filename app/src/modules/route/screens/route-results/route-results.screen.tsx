@@ -71,7 +71,6 @@ export function RouteResultsScreen() {
           {told && (
             <AdviceList
               advice={adviceFor(words, told, search)}
-              alone={isEmpty}
               onFollow={model.follow}
             />
           )}

@@ -1,5 +1,3 @@
-import { modeSchema, type Mode } from '@ttr/contract';
-import { View } from 'react-native';
 import { openAppSettings } from '../../../../core/device';
 import { useCommonT } from '../../../../shared/i18n';
 import {
@@ -7,13 +5,12 @@ import {
   Card,
   FieldError,
   Notice,
-  Pills,
   Screen,
   Text,
 } from '../../../../shared/ui';
 import { RecentSearches } from '../../components/kept-trips/recent-searches.component';
 import { SavedRoutes } from '../../components/kept-trips/saved-routes.component';
-import { MODE_LOOKS } from '../../components/mode-looks';
+import { ModeToggles } from '../../components/mode-toggles/mode-toggles.component';
 import { OptionsButton } from '../../components/options-sheet/options-button.component';
 import { PlaceFields } from '../../components/place-fields/place-fields.component';
 import { TimingFields } from '../../components/timing-fields/timing-fields.component';
@@ -21,9 +18,6 @@ import { isHere } from '../../rules/search';
 import { useT } from '../../strings';
 import { useStyles } from './route-search.style';
 import { useRouteSearch } from './route-search.view-model';
-
-const toggled = (modes: Mode[], mode: Mode) =>
-  modeSchema.options.filter(each => modes.includes(each) !== (each === mode));
 
 export function RouteSearchScreen() {
   const t = useT();
@@ -63,21 +57,12 @@ export function RouteSearchScreen() {
         )}
         <TimingFields timing={fields} onChange={change} />
         <FieldError message={faultOf('when')} />
-      </Card>
-      <View>
-        <Pills
-          wrap
-          label={t('modes')}
-          options={modeSchema.options.map(mode => ({
-            value: mode,
-            label: t(`mode.${mode}`),
-            icon: MODE_LOOKS[mode].icon,
-          }))}
-          value={fields.modes}
-          onChange={mode => change({ modes: toggled(fields.modes, mode) })}
+        <ModeToggles
+          modes={fields.modes}
+          onChange={modes => change({ modes })}
         />
         <FieldError message={faultOf('modes')} />
-      </View>
+      </Card>
       <Button
         icon="search"
         label={t('search')}

@@ -1,5 +1,5 @@
 import { makeStyles } from '../../../../shared/theme';
 
 export const useStyles = makeStyles(({ space }) => ({
-  form: { gap: space.sm, paddingVertical: space.xs },
+  form: { gap: space.sm, paddingTop: space.xs },
 }));
