@@ -1,7 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { StatusBar } from 'react-native';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -25,12 +25,14 @@ function Frame() {
   return (
     <GestureHandlerRootView style={styles.page}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
-        <SampleStrip />
-        <ErrorBoundary>
-          <AppNavigator />
-        </ErrorBoundary>
-      </SafeAreaView>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
+          <SampleStrip />
+          <ErrorBoundary>
+            <AppNavigator />
+          </ErrorBoundary>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
       {backgrounds.map((Background, index) => (
         <ErrorBoundary silent key={index}>
           <Background />

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useCommonT } from '../shared/i18n';
 import { TAB_ROOTS } from '../shared/navigation';
 import { Icon, Text, Touchable } from '../shared/ui';
@@ -13,9 +14,22 @@ const ICONS = {
   More: 'ellipsis-horizontal-circle',
 } as const;
 
+function useKeyboardOpen() {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return open;
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const t = useCommonT();
+  if (useKeyboardOpen()) return null;
 
   function press(index: number) {
     const route = state.routes[index];

@@ -42,6 +42,7 @@ export const en = {
   'state.resumed': 'Resumed',
   'state.info': 'Info',
   'state.silent': 'No recent news',
+  'state.offHours': 'Outside hours',
   'area.tohoku': 'Tohoku',
   'area.kanto': 'Kanto',
   'area.shinetsu': 'Shinetsu',

@@ -45,6 +45,7 @@ export const ja: Translation<typeof en> = {
   'state.resumed': '運転再開',
   'state.info': 'お知らせ',
   'state.silent': '最新情報なし',
+  'state.offHours': '情報提供時間外',
   'area.tohoku': '東北',
   'area.kanto': '関東',
   'area.shinetsu': '信越',

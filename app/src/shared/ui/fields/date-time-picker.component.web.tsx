@@ -56,7 +56,7 @@ function Form({ mode, value, min, max, onPick, onClose }: DateTimePickerProps) {
 
   return (
     <>
-      {mode === 'datetime' && (
+      {mode !== 'time' && (
         <Input
           type="date"
           label={t('date')}
@@ -66,12 +66,14 @@ function Form({ mode, value, min, max, onPick, onClose }: DateTimePickerProps) {
           onChange={event => setDate(event.target.value)}
         />
       )}
-      <Input
-        type="time"
-        label={t('time')}
-        value={time}
-        onChange={event => setTime(event.target.value)}
-      />
+      {mode !== 'date' && (
+        <Input
+          type="time"
+          label={t('time')}
+          value={time}
+          onChange={event => setTime(event.target.value)}
+        />
+      )}
       <Button
         label={t('done')}
         disabled={Number.isNaN(picked)}

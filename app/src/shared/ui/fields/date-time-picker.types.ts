@@ -3,7 +3,8 @@ import type { Instant } from '@ttr/contract';
 /** The picker shows the network's time, wherever the phone is. */
 export interface DateTimePickerProps {
   open: boolean;
-  mode: 'datetime' | 'time';
+  /** What is not picked stays as in `value`. */
+  mode: 'datetime' | 'date' | 'time';
   title: string;
   value: Instant;
   min?: Instant;

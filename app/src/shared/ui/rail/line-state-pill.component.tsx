@@ -5,7 +5,7 @@ import type { IconName } from '../basics/icon.component';
 import { Tag } from '../basics/tag.component';
 
 export const STATE_LOOKS: Record<
-  LineState | 'silent',
+  LineState | 'silent' | 'offHours',
   { tone: Tone; icon: IconName }
 > = {
   normal: { tone: 'success', icon: 'checkmark-circle' },
@@ -14,14 +14,16 @@ export const STATE_LOOKS: Record<
   resumed: { tone: 'primary', icon: 'play-circle' },
   info: { tone: 'primary', icon: 'information-circle' },
   silent: { tone: 'neutral', icon: 'help-circle' },
+  offHours: { tone: 'neutral', icon: 'moon' },
 };
 
 interface Props {
-  status: { state: LineState; silent?: boolean };
+  status: { state: LineState; silent?: boolean; offHours?: boolean };
 }
 
-export function LineStatePill({ status: { state, silent } }: Props) {
+export function LineStatePill({ status: { state, silent, offHours } }: Props) {
   const t = useCommonT();
-  const shown = silent && state === 'normal' ? 'silent' : state;
+  const doubt = offHours ? 'offHours' : silent ? 'silent' : undefined;
+  const shown = state === 'normal' ? (doubt ?? state) : state;
   return <Tag label={t(`state.${shown}`)} {...STATE_LOOKS[shown]} />;
 }

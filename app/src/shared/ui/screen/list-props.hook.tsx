@@ -25,7 +25,6 @@ export function useListProps(onRefresh?: () => unknown) {
     tabIndex: 0,
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
-    automaticallyAdjustKeyboardInsets: true,
     refreshControl: onRefresh && (
       <RefreshControl
         enabled={online}

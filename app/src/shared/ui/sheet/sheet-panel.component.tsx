@@ -78,6 +78,9 @@ export function SheetPanel(sheet: SheetProps) {
         enableDynamicSizing={!tall}
         maxDynamicContentSize={modal ? undefined : height * BESIDE_SCREEN}
         enableContentPanningGesture={false}
+        // Room for overdragging would be counted as content in a browser.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         topInset={modal ? insets.top : 0}
         animationConfigs={MOTION}
         handleComponent={Handle}

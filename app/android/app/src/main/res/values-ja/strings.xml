@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">乗換・時刻表</string>
+</resources>

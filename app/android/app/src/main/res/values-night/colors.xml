@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0e0e10</color>
+</resources>

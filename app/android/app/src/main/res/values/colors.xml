@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand">#0066cc</color>
+    <color name="page">#f8f9fa</color>
+</resources>
