@@ -76,6 +76,8 @@ export const trainPositionSchema = positionReportSchema.extend({
   toRow: z.number().int().optional(),
   /** The call that it stands at or makes next. */
   nextSequence: z.number().int(),
+  /** When it is expected to leave that call or, if under way, to reach it. */
+  dueAt: instantSchema,
   /** Set while fresh reports show that the train is not moving. */
   heldSince: instantSchema.optional(),
 });

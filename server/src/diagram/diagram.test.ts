@@ -7,10 +7,10 @@ import { layOutLine, rowsBetween } from './layout';
 
 /** Each letter is a station, on a straight line unless it is in `aside`. `<` marks direction 1. */
 function layOut(courses, aside = '') {
-  const pointOf = code => ({
-    lat: 35 + (aside.includes(String.fromCharCode(code)) ? 1 : 0),
-    lon: 139 + code / 100,
-  });
+  const pointOf = code => {
+    const north = aside.indexOf(String.fromCharCode(code)) + 1;
+    return { lat: 35 + north / 100, lon: 139 + (north ? 66 : code) / 100 };
+  };
   const layout = layOutLine(
     courses.map(course => ({
       direction: course.startsWith('<') ? 'down' : 'up',

@@ -1,4 +1,4 @@
-import type { Direction, Named } from '@ttr/contract';
+import type { Direction, Named, Station } from '@ttr/contract';
 import {
   callCount,
   lineOf,
@@ -27,6 +27,28 @@ export interface Heading {
 const MAX_ONWARD_TRIPS = 12;
 const STATIONS_PER_MAJOR = 5;
 const MAJORS_NAMED = 2;
+const NEIGHBOURING_STOPS = 2;
+
+/** The busiest interchanges of a loop, leaving out those just beside a busier one. */
+function majorsOf(lap: readonly StationIndex[], stations: readonly Station[]) {
+  const wanted = Math.max(MAJORS_NAMED, lap.length / STATIONS_PER_MAJOR);
+  const tooNear = wanted > MAJORS_NAMED ? NEIGHBOURING_STOPS : 0;
+  const apart = (a: StationIndex, b: StationIndex) => {
+    const stops = Math.abs(lap.indexOf(a) - lap.indexOf(b));
+    return Math.min(stops, lap.length - stops);
+  };
+  const busiestFirst = lap.toSorted(
+    (a, b) =>
+      stations[b].lineIds.length - stations[a].lineIds.length ||
+      (stations[b].size ?? 0) - (stations[a].size ?? 0),
+  );
+  const majors: StationIndex[] = [];
+  for (const station of busiestFirst) {
+    const clear = majors.every(major => apart(major, station) > tooNear);
+    if (clear && majors.length < wanted) majors.push(station);
+  }
+  return majors;
+}
 
 export function headingsOf(
   { network: { schedule }, stations }: Directory,
@@ -48,13 +70,7 @@ export function headingsOf(
   /** The heading from each row of a loop: its busiest interchanges, as they come. */
   const loopHeadings = memoise((line: LineIndex) => {
     const lap = layouts.ofLine(line).rows.map(row => row.station);
-    const majors = lap
-      .toSorted(
-        (a, b) =>
-          stations[b].lineIds.length - stations[a].lineIds.length ||
-          (stations[b].size ?? 0) - (stations[a].size ?? 0),
-      )
-      .slice(0, Math.max(MAJORS_NAMED, lap.length / STATIONS_PER_MAJOR));
+    const majors = majorsOf(lap, stations);
     const going = (direction: Direction) =>
       lap.map((_, row): Heading => {
         const ahead = [...lap.slice(row + 1), ...lap.slice(0, row)];

@@ -48,7 +48,7 @@ export function timesOf(
 /** Where the times put a train; at either end of its trip before and after it. */
 export function spotAt(times: RunTimes, instant: Instant): Spot {
   let position = 0;
-  while (position < times.last && times.dep(position) <= instant) position++;
+  while (position < times.last && times.dep(position) < instant) position++;
   const arrives = Math.min(
     times.arr(position),
     times.dep(position) - SHORTEST_STOP,

@@ -131,6 +131,7 @@ function positionOf(view: LiveView, train: Train, heardAt: Instant) {
       live,
       fix.position + Number(fix.underWay),
     ),
+    dueAt: formatInstant(stayAt(times, fix).until, timeZone),
     delayMin: minutesLate(0, delayAt(live, fix) * SECOND),
     crowding: report.sighting?.crowding ?? [],
     heldSince: heldSince ? formatInstant(heldSince, timeZone) : undefined,

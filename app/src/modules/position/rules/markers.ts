@@ -49,6 +49,7 @@ export function markerOf(
     direction,
     fromRow,
     toRow,
+    dueAt: Date.parse(train.dueAt),
     hasTag: delay !== undefined,
     stale,
     face: {

@@ -1,4 +1,4 @@
-import type { Direction } from '@ttr/contract';
+import type { Direction, Instant } from '@ttr/contract';
 import { trackKey, type Strand } from './strands';
 
 /** What the layout needs to know of a train. */
@@ -7,6 +7,8 @@ export interface MarkerNeeds {
   direction: Direction;
   fromRow: number;
   toRow?: number;
+  /** Of the trains in one slot, the one due first is furthest along. */
+  dueAt: Instant;
   hasTag: boolean;
   stale: boolean;
 }
@@ -114,6 +116,7 @@ export function layOutSchematic(
     const stacks = (['up', 'down'] as const).map(direction => {
       const boxes = here
         .filter(train => train.direction === direction)
+        .sort((a, b) => (a.dueAt - b.dueAt) * (direction === 'up' ? -1 : 1))
         .map(train => boxOf(train, slot));
       return {
         boxes,

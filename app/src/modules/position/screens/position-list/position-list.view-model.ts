@@ -15,15 +15,16 @@ export function usePositionListViewModel() {
     () => groupLines(lines.data ?? [], operators.data ?? [], query),
     [lines.data, operators.data, query],
   );
-  const refresh = () =>
-    Promise.all([lines, operators, statuses].map(list => list.refetch()));
+  async function refresh() {
+    await Promise.all([lines, operators, statuses].map(list => list.refetch()));
+  }
   return {
     query,
     setQuery,
     /** Whichever of the two lists is still missing. */
     source: {
       ...(lines.data ? operators : lines),
-      refetch: async () => void (await refresh()),
+      refetch: refresh,
     },
     groups,
     statuses,
