@@ -31,12 +31,13 @@ export async function search(page, from, to) {
   await button(page, 'Search').click();
 }
 
-export const routeCards = page =>
-  page.getByRole('group', { name: 'Routes' }).getByRole('button');
+const routeList = page => page.getByRole('group', { name: 'Routes' });
+
+export const routeCards = page => routeList(page).getByRole('button');
 
 /** The cards as a screen reader hears them, top to bottom. */
 export async function spokenRoutes(page) {
-  await expect(routeCards(page).first()).toBeVisible();
+  await expect(routeList(page)).toHaveAttribute('aria-busy', 'false');
   return routeCards(page).evaluateAll(cards =>
     cards.map(card => card.ariaLabel),
   );

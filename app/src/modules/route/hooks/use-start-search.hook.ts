@@ -1,4 +1,5 @@
 import { geoPlaceId } from '@ttr/contract';
+import { useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { fetchResource } from '../../../core/backend';
 import { now } from '../../../core/clock';
@@ -17,8 +18,18 @@ import { tripSearched } from '../store/recent-searches.slice';
 import { selectOptions } from '../store/search-options.slice';
 import { useT } from '../strings';
 
+/** A reply this quick is waited for, so that the results open with no flash of placeholders. */
+const QUICK_REPLY_MS = 100;
+
+/** The history changes once it is out of sight, so that no row moves under the rider's finger. */
+const SCREEN_CHANGE_MS = 400;
+
+const pause = (time: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, time));
+
 /** Opens the results of a search, after finding the rider if it starts or ends where they are. */
 export function useStartSearch() {
+  const starting = useRef(false);
   const t = useT();
   const dispatch = useDispatch();
   const options = useSelector(selectOptions);
@@ -31,13 +42,22 @@ export function useStartSearch() {
     return point && { ...search, [end]: { id: geoPlaceId(point), name: '' } };
   }
 
-  async function start(wanted: Search) {
+  async function open(wanted: Search) {
     const search = await located(wanted);
     if (!search) return showToast(t('locationFailed'), 'danger');
-    // The backend searches while the screen opens, which then shows any failure.
-    fetchResource(routesFor(search, options)).catch(() => undefined);
+    // The results screen is the one to show a failure.
+    const reply = fetchResource(routesFor(search, options)).catch(() => null);
+    await Promise.race([reply, pause(QUICK_REPLY_MS)]);
     navigate('RouteResults', { search });
-    dispatch(tripSearched(search, now()));
+    const searched = tripSearched(search, now());
+    setTimeout(() => dispatch(searched), SCREEN_CHANGE_MS);
+  }
+
+  /** A double tap starts one search. */
+  async function start(search: Search) {
+    if (starting.current) return;
+    starting.current = true;
+    await open(search).finally(() => (starting.current = false));
   }
 
   return {

@@ -82,6 +82,10 @@ export const leavingNow = (now: Instant): Timing => ({
 export const isWholeDay = (timeMode: TimeMode): boolean =>
   timeMode === 'first' || timeMode === 'last';
 
+/** A time whose calendar date is the rider's day, which 00:20's is not. */
+export const middleOfRiderDay = (when: Instant, zone: string): Instant =>
+  riderDayStart(riderDay(when, zone), zone) + DAY / 2;
+
 /** By 07:00, a rider who asks for the first train means tomorrow's. */
 const FIRST_TRAINS_GONE = 4 * HOUR;
 const ROUND_TIME = 10 * MINUTE;

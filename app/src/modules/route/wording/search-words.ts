@@ -1,8 +1,9 @@
-import { modeSchema, riderDay, riderDayStart, type Named } from '@ttr/contract';
+import { modeSchema, type Named } from '@ttr/contract';
 import { joinParts } from '../../../shared/format';
 import {
   isHere,
   isWholeDay,
+  middleOfRiderDay,
   type Place,
   type Search,
   type Timing,
@@ -28,14 +29,11 @@ export const tripConditions = (words: Words, { via, modes }: Trip): string =>
   );
 
 /** First and last trains belong to the rider's day, which runs on past midnight. */
-export function searchedDay({ format }: Words, timing: Timing): string {
-  const { zone } = format;
-  return format.day(
-    isWholeDay(timing.timeMode)
-      ? riderDayStart(riderDay(timing.when, zone), zone)
-      : timing.when,
-  );
-}
+export const searchedDay = (
+  { format }: Words,
+  { timeMode, when }: Timing,
+): string =>
+  format.day(isWholeDay(timeMode) ? middleOfRiderDay(when, format.zone) : when);
 
 export const searchSummary = (words: Words, search: Search): string =>
   joinParts(

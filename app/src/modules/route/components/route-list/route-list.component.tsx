@@ -1,5 +1,5 @@
 import type { Route, TimeMode } from '@ttr/contract';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import type { ClockAxis } from '../../rules/clock-axis';
 import type { TroubleOf } from '../../rules/journey';
@@ -7,6 +7,9 @@ import { sortRoutes, tagRoutes, type Sort } from '../../rules/ranking';
 import { useT } from '../../strings';
 import { RouteCard } from '../route-card/route-card.component';
 import { useStyles } from './route-list.style';
+
+/** These cards are drawn first, and the rest a moment later. */
+const FIRST_SCREENFUL = 5;
 
 interface Props {
   routes: readonly Route[];
@@ -25,10 +28,17 @@ export const RouteList = memo(function RouteList({
 }: Props) {
   const t = useT();
   const styles = useStyles();
-  const tags = tagRoutes(routes, timeMode);
+  const tags = useMemo(() => tagRoutes(routes, timeMode), [routes, timeMode]);
+  const count = useDeferredValue(routes.length, FIRST_SCREENFUL);
+  const shown = sortRoutes(routes, sort, timeMode).slice(0, count);
   return (
-    <View role="group" aria-label={t('routes')} style={styles.cards}>
-      {sortRoutes(routes, sort, timeMode).map(route => (
+    <View
+      role="group"
+      aria-busy={count < routes.length}
+      aria-label={t('routes')}
+      style={styles.cards}
+    >
+      {shown.map(route => (
         <RouteCard
           key={route.id}
           route={route}

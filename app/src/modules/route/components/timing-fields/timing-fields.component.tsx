@@ -18,7 +18,12 @@ import {
   Text,
   Touchable,
 } from '../../../../shared/ui';
-import { isWholeDay, usualTiming, type Timing } from '../../rules/search';
+import {
+  isWholeDay,
+  middleOfRiderDay,
+  usualTiming,
+  type Timing,
+} from '../../rules/search';
 import type { SearchFields } from '../../rules/search-form';
 import { searchedDay } from '../../wording/search-words';
 import { useWords, type Words } from '../../wording/words';
@@ -82,9 +87,13 @@ export function TimingFields({ timing: { timeMode, when }, onChange }: Props) {
       </View>
       <DateTimePicker
         open={picking}
-        mode="datetime"
+        mode={isWholeDay(timeMode) ? 'date' : 'datetime'}
         title={t('dateAndTime')}
-        value={timing.when}
+        value={
+          isWholeDay(timeMode)
+            ? middleOfRiderDay(timing.when, zone)
+            : timing.when
+        }
         min={instantAt(today - SEARCH_DAYS.before, 0, zone)}
         max={instantAt(today + SEARCH_DAYS.after, DAY - MINUTE, zone)}
         onPick={picked => onChange({ when: picked })}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   Pills,
@@ -32,6 +32,10 @@ export function RouteResultsScreen() {
   const { routes, notice } = results.data ?? {};
   const [listWidth, setListWidth] = useState<number>();
   const axis = useClockAxis(routes, listWidth);
+  const list = useRef<ScrollView>(null);
+  useEffect(() => {
+    list.current?.scrollTo({ y: 0, animated: false });
+  }, [search, model.sort]);
   const isEmpty = routes?.length === 0;
   const told = notice ?? (isEmpty ? ({ kind: 'no-route' } as const) : null);
 
@@ -54,8 +58,7 @@ export function RouteResultsScreen() {
       }
     >
       <ScrollView
-        // Another search, or another order, starts from the top.
-        key={`${search.when} ${model.sort}`}
+        ref={list}
         {...useListProps(model.refresh)}
         stickyHeaderIndices={STICKY}
         onLayout={({ nativeEvent: { layout } }) => {

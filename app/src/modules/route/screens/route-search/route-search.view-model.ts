@@ -35,7 +35,7 @@ function useGivenStation(
   const station = useStation(useScreenParams('RouteSearch')?.[param]);
   useEffect(() => {
     if (!station) return;
-    setValue(end, toPlace(station));
+    setValue(end, toPlace(station), { shouldValidate: true });
     updateParams('RouteSearch', { [param]: undefined });
   }, [end, param, setValue, station]);
 }
