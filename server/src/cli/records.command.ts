@@ -17,13 +17,21 @@ interface Options extends PublishOptions, WithdrawOptions {
   json?: boolean;
 }
 
+function print(text: string) {
+  // A reader such as `head` may stop early, which is no failure.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+  });
+  process.stdout.write(text);
+}
+
 async function withRecords(
   { data, now }: Options,
   work: (records: RecordStore) => Promise<string> | string,
 ) {
   const stores = await openStores(existingDataFolder(data), runningClock(now));
   try {
-    process.stdout.write(await work(stores.records));
+    print(await work(stores.records));
   } finally {
     await stores.close();
   }

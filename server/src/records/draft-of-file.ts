@@ -35,7 +35,7 @@ function parseJson(text: string): unknown {
 }
 
 export function draftOfFile(
-  { bytes, encoding, readBeside }: RecordFile,
+  { bytes, encoding }: RecordFile,
   kind: RecordKind,
   columns: readonly Column[],
   published: readonly AnyRow[],
@@ -44,12 +44,6 @@ export function draftOfFile(
   if (!STARTS_AS_JSON.test(text)) return draftOfSheet(text, columns);
   const json = parseJson(text);
   if (Array.isArray(json)) return draftOfObjects(json, columns);
-  const beside = (name: string) => {
-    const file = readBeside?.(name);
-    return file && 'value' in file
-      ? parseJson(decodeText(file.value, encoding))
-      : undefined;
-  };
-  const rows = kind.fromForeign?.({ json, beside }, published) ?? [json];
+  const rows = kind.fromForeign?.({ json }, published) ?? [json];
   return draftOfObjects(rows, columns);
 }

@@ -9,6 +9,7 @@ import {
 import { LIMITS } from '../http/limits';
 import {
   columnFinder,
+  isForNotes,
   repeatedColumn,
   unknownColumn,
   type Draft,
@@ -37,8 +38,10 @@ function headerFaults(
 ): Fault[] {
   const wrong = cells.flatMap((heading, i) => {
     const name = names[i];
-    if (!name) return heading.trim() ? [unknownColumn(heading, columns)] : [];
-    return names.indexOf(name) < i ? [repeatedColumn(name)] : [];
+    if (name) return names.indexOf(name) < i ? [repeatedColumn(name)] : [];
+    return heading && !isForNotes(heading)
+      ? [unknownColumn(heading, columns)]
+      : [];
   });
   return wrong.map(fault => ({ line, ...fault }));
 }

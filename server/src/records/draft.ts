@@ -33,6 +33,10 @@ export function columnFinder(columns: readonly Column[]) {
   return (heading: string) => byHeading.get(foldHeading(heading));
 }
 
+/** An editor's own notes, which are not published. Any other unknown column may be a misspelt one. */
+export const isForNotes = (heading: string): boolean =>
+  /^(#.*|remarks?|notes?|memo|comments?|備考|メモ)$/.test(foldHeading(heading));
+
 export function unknownColumn(
   heading: string,
   columns: readonly Column[],
@@ -85,7 +89,8 @@ export function draftOfObjects(
       if (isNew) columnOf.set(field, findColumn(field));
       const name = columnOf.get(field);
       if (name === undefined) {
-        if (isNew) faults.push({ ...place, ...unknownColumn(field, columns) });
+        if (isNew && !isForNotes(field))
+          faults.push({ ...place, ...unknownColumn(field, columns) });
       } else if (name in cells) {
         faults.push({ ...place, ...repeatedColumn(name) });
       } else cells[name] = value;

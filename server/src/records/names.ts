@@ -1,4 +1,5 @@
 import { foldName, type Named } from '@ttr/contract';
+import { getOrAdd } from '../core/multimap';
 import { because, quote, type Reading } from '../formats/sheet';
 import type { Network } from '../network';
 import type { Referent } from './record-kind';
@@ -18,7 +19,7 @@ function indexByName(things: readonly Thing[]): Map<string, Set<string>> {
   const index = new Map<string, Set<string>>();
   for (const { id, name, nameEn = name } of things) {
     for (const folded of [name, nameEn, idInFeed(id)].map(foldName)) {
-      index.set(folded, (index.get(folded) ?? new Set<string>()).add(id));
+      getOrAdd(index, folded, () => new Set<string>()).add(id);
     }
   }
   return index;

@@ -2,13 +2,6 @@ import type { Named } from '@ttr/contract';
 import { idSchema } from '@ttr/contract';
 import { z } from 'zod';
 
-/** A file in another system's format, as its kind's `fromForeign` sees it. */
-export interface ForeignFile {
-  json: unknown;
-  /** The JSON file of that name beside it. There is none over HTTP. */
-  beside(name: string): unknown;
-}
-
 interface KindOf<Row, ColumnName> {
   /** As typed in `ttr publish KIND`. */
   name: string;
@@ -26,7 +19,7 @@ interface KindOf<Row, ColumnName> {
    * Turns JSON that is no array into rows, which are then checked like any others.
    * It is given the rows published so far, and throws a Refusal for a file that it cannot read.
    */
-  fromForeign?(file: ForeignFile, published: readonly Row[]): unknown[];
+  fromForeign?(file: { json: unknown }, published: readonly Row[]): unknown[];
 }
 
 /** One sort of record that an editor publishes. It drives the command, the API and the page. */

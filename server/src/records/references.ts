@@ -1,4 +1,5 @@
 import { webUrlSchema, type Column } from '@ttr/contract';
+import { getOrAdd } from '../core/multimap';
 import { because, quote, type Reading } from '../formats/sheet';
 import { addressOf, IMAGES_PATH, readImage, type Image } from './images';
 import type { IdFinders } from './names';
@@ -52,14 +53,16 @@ export function referenceResolver(known: Known) {
 
   /** An id that a later timetable dropped stays usable, so that its rows can be sent back or withdrawn. */
   function isInUse(to: Referent, id: string): boolean {
-    const ids =
-      idsInUse.get(to) ??
-      new Set(
-        known.columns
-          .filter(column => column.type === to)
-          .flatMap(({ name }) => known.published.flatMap(row => row[name])),
-      );
-    idsInUse.set(to, ids);
+    const ids = getOrAdd(
+      idsInUse,
+      to,
+      () =>
+        new Set(
+          known.columns
+            .filter(column => column.type === to)
+            .flatMap(({ name }) => known.published.flatMap(row => row[name])),
+        ),
+    );
     return ids.has(id);
   }
 

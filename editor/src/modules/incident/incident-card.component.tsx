@@ -2,7 +2,10 @@ import { textIn, type Incident } from '@ttr/contract';
 import { useTranslation } from 'react-i18next';
 import { now } from '../../core/backend';
 import { useLanguage } from '../../shared/i18n/i18n';
-import { LineLabel } from '../../shared/network/line-label.component';
+import {
+  LineLabel,
+  useLineName,
+} from '../../shared/network/line-label.component';
 import { showTime } from '../../shared/network/local-time';
 import { useNetwork } from '../../shared/network/network.provider';
 import { ConfirmButton } from '../../shared/ui/confirm-button.component';
@@ -17,6 +20,7 @@ export function IncidentCard(props: {
   const { t } = useTranslation();
   const language = useLanguage();
   const { zone } = useNetwork();
+  const nameOf = useLineName();
   const { incident, onUpdate } = props;
   const { id, state, startsAt, source } = incident;
   const facts = [
@@ -44,7 +48,9 @@ export function IncidentCard(props: {
         </button>
         <ConfirmButton
           label={t('incidents.resolve')}
-          question={t('incidents.resolveQuestion')}
+          question={t('incidents.resolveQuestion', {
+            lines: incident.lineIds.map(nameOf).join(', '),
+          })}
           perform={() => resolveIncident(id)}
         />
       </div>

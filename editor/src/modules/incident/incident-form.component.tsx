@@ -49,8 +49,8 @@ export function IncidentForm(props: {
         <PlaceFields sharingLineIds={preview.data?.sharingLineIds ?? []} />
         <CauseFields />
         <FurtherFields />
-        <Wording model={model} />
         <div className="action-bar">
+          <Wording model={model} />
           <Failure error={publish.error} />
           <strong role="status" className="grow">
             {preview.data &&
@@ -59,19 +59,21 @@ export function IncidentForm(props: {
               <span className="badge success">{t('incidents.published')}</span>
             )}
           </strong>
-          {isStarted && (
-            <button type="button" onClick={onCancel}>
-              {t('common.cancel')}
+          <div className="row">
+            {isStarted && (
+              <button type="button" onClick={onCancel}>
+                {t('common.cancel')}
+              </button>
+            )}
+            <button
+              type="button"
+              className="filled"
+              disabled={!preview.data || publish.busy}
+              onClick={() => publish.run()}
+            >
+              {t('common.publish')}
             </button>
-          )}
-          <button
-            type="button"
-            className="filled"
-            disabled={!preview.data || publish.busy}
-            onClick={() => publish.run()}
-          >
-            {t('common.publish')}
-          </button>
+          </div>
         </div>
       </form>
     </FormProvider>

@@ -48,7 +48,7 @@ export const en = {
     override: 'Override',
     resolve: 'Resolve',
     resolveQuestion:
-      'Resolve this incident? Riders who watch a delayed or suspended line are told that it is running again.',
+      'Resolve the incident on {{lines}}? Riders who watch a delayed or suspended line are told that it is running again.',
     discard: 'Discard',
     discardQuestion: 'Discard what you have entered in the form?',
     published: 'Published. Riders can see it now.',

@@ -50,7 +50,7 @@ export const ja: typeof en = {
     override: '上書き',
     resolve: '解除',
     resolveQuestion:
-      'この運行情報を解除しますか。遅延・運転見合わせの場合は、路線を登録している利用者に運転再開を通知します。',
+      '{{lines}}の運行情報を解除しますか。遅延・運転見合わせの場合は、路線を登録している利用者に運転再開を通知します。',
     discard: '破棄する',
     discardQuestion: '入力中の内容を破棄しますか。',
     published: '配信しました。アプリに表示されます。',

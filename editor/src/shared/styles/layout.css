@@ -89,8 +89,6 @@
   font-weight: 700;
 }
 .action-bar {
-  position: sticky;
-  bottom: 0;
   justify-content: flex-end;
   margin: 0 -16px -16px;
   padding: 12px 16px;
@@ -98,6 +96,22 @@
   border-radius: 0 0 16px 16px;
   background: var(--card);
 }
+
+/* Only where there is room for the wording too: nothing is published unread. */
+@media (min-width: 56rem) and (min-height: 44rem) {
+  html {
+    scroll-padding-bottom: 15rem;
+  }
+  .action-bar {
+    position: sticky;
+    bottom: 0;
+  }
+  .action-bar .notice {
+    max-height: 10rem;
+    overflow-y: auto;
+  }
+}
+
 .line {
   display: inline-flex;
   align-items: center;

@@ -46,9 +46,6 @@
 [hidden] {
   display: none !important;
 }
-html {
-  scroll-padding-block: 1rem 6rem;
-}
 body {
   margin: 0;
   background: var(--page);

@@ -1,9 +1,9 @@
 import {
   dateSchema,
+  DAY,
   formatInstant,
   HOUR,
   instantAt,
-  instantSchema,
   MINUTE,
   parseDay,
   SECOND,
@@ -116,15 +116,21 @@ export function readTime(cell: string): Reading<string> {
   );
 }
 
+const OFFSET = / ?(?:Z|([+-])([01]\d):?([0-5]\d))$/;
+
 function instantIn(text: string, zone: string): number | undefined {
-  const iso = text
-    .replace(/(?<=^[\d-]{10}) /, 'T')
-    .replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00');
-  if (instantSchema.safeParse(iso).success) return Date.parse(iso);
   const found = leadingDate(text);
-  const time = found?.rest ? sinceMidnight(found.rest) : 0;
-  if (!found || time === undefined) return undefined;
-  return instantAt(parseDay(found.date), time, zone);
+  if (!found) return undefined;
+  const offset = OFFSET.exec(found.rest);
+  const time = found.rest
+    ? sinceMidnight(found.rest.slice(0, offset?.index))
+    : 0;
+  if (time === undefined) return undefined;
+  const day = parseDay(found.date);
+  if (!offset) return instantAt(day, time, zone);
+  const [, sign, hours = '0', minutes = '0'] = offset;
+  const ahead = Number(hours) * HOUR + Number(minutes) * MINUTE;
+  return day * DAY + time - (sign === '-' ? -ahead : ahead);
 }
 
 /** A time with no offset of its own is read in `zone`. */
