@@ -14,7 +14,7 @@ import {
   type StationIndex,
   type TripIndex,
 } from '@ttr/planner';
-import { groupBy } from './published';
+import { groupBy } from '../core/multimap';
 
 /** A chance to get on a trip at a station, on whichever days the trip runs. */
 export interface Boarding {

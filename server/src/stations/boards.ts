@@ -22,6 +22,8 @@ export interface BoardParts {
 
 /** What a station posts on its walls and shows over its gates. */
 export interface Boards {
+  /** Replaced whenever the timetables are: after an import, and when the day turns. */
+  edition: Source<unknown>;
   timetables: (station: StationIndex) => Timetable[];
   departures: (station: StationIndex) => Departure[];
 }
@@ -65,6 +67,7 @@ export function openBoards(parts: BoardParts): Boards {
     },
   );
   return {
+    edition: timetables,
     timetables: station => timetables.current(station),
     departures: station =>
       nextDepartures(

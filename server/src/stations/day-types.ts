@@ -7,7 +7,7 @@ import {
   type DayType,
 } from '@ttr/contract';
 import { servicesOn, type Schedule, type ServiceIndex } from '@ttr/planner';
-import { groupBy } from './published';
+import { append, groupBy } from '../core/multimap';
 
 /** Long enough to meet every type of day several times, and for a phone that stays offline. */
 const DAYS_AHEAD = 21;
@@ -45,7 +45,7 @@ const NOTHING_RUNS = '';
 
 /** The commonest pattern with any trains, so that days outside the timetable's dates don't count. */
 function usualPattern(patterns: readonly string[]): string {
-  const alike = groupBy(patterns, pattern => pattern || undefined);
+  const alike = groupBy(patterns.filter(Boolean), pattern => pattern);
   const commonest = [...alike.values()].sort((a, b) => b.length - a.length);
   return commonest.at(0)?.[0] ?? NOTHING_RUNS;
 }
@@ -67,10 +67,13 @@ export function daysByType(
   if ([...usual.values()].every(pattern => pattern === NOTHING_RUNS)) {
     return new Map();
   }
-  return groupBy(days, day => {
+  const types = new Map<DayType, CalendarDay[]>();
+  for (const day of days) {
     const pattern = patternOf(day, services);
     const candidates = [day.nominal, 'holiday', 'weekday', 'saturday'] as const;
     const match = candidates.find(type => usual.get(type) === pattern);
-    return match ?? (pattern === NOTHING_RUNS ? undefined : day.nominal);
-  });
+    if (match ?? pattern !== NOTHING_RUNS)
+      append(types, match ?? day.nominal, day);
+  }
+  return types;
 }

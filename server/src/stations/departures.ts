@@ -67,8 +67,8 @@ function comingOn(
 }
 
 function hindranceOf(
-  { closures }: BoardSources,
-  { boarding, expected, liveRun }: Coming,
+  { closures, live }: BoardSources,
+  { run, boarding, expected, liveRun }: Coming,
 ): Departure['hindrance'] {
   if (liveRun?.cancelled || liveRun?.skipped.includes(boarding.position)) {
     return 'cancelled';
@@ -78,7 +78,7 @@ function hindranceOf(
       from <= expected && expected < until && hops.includes(boarding.call),
   );
   if (closed) return 'suspended';
-  return undefined;
+  return live.isHeld(run) ? 'held' : undefined;
 }
 
 function describe(sources: BoardSources, way: Way, coming: Coming): Departure {

@@ -20,6 +20,7 @@ import {
   lockerKind,
   platformExitKind,
 } from './kinds';
+import { prepareBigTimetables } from './prepare-ahead';
 import {
   platformsOf,
   rowsByStation,
@@ -55,6 +56,7 @@ export function stationEndpoints(
   }
 
   const boards = openBoards(parts);
+  prepareBigTimetables(api, directory, boards.edition);
   const floorPlans = published(floorPlanKind);
   const platformRows = published(platformExitKind);
 

@@ -1,5 +1,6 @@
 import type { FloorPlan, PlatformExit } from '@ttr/contract';
 import type { StationIndex } from '@ttr/planner';
+import { groupBy } from '../core/multimap';
 import { derive, type Source } from '../core/source';
 import type { Diagrams } from '../diagram';
 import type { Directory } from '../directory';
@@ -11,24 +12,9 @@ export interface PublishedParts {
   records: RecordStore;
 }
 
-export type ByStation<Item> = Source<ReadonlyMap<StationIndex, Item[]>>;
+type ByStation<Item> = Source<ReadonlyMap<StationIndex | undefined, Item[]>>;
 
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => Key | undefined,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (key === undefined) continue;
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-/** A kind's rows by station. Rows of a station that a later import dropped are left out. */
+/** A kind's rows by station. Rows of a station that a later import dropped fall under `undefined`. */
 export function rowsByStation<Row extends { stationId: string }>(
   { directory, records }: PublishedParts,
   kind: RecordKind<Row>,

@@ -11,11 +11,11 @@ import {
   type TimetableDeparture,
 } from '@ttr/contract';
 import { runsOn, type LabelIndex, type StationIndex } from '@ttr/planner';
+import { getOrAdd, groupBy } from '../core/multimap';
 import type { Diagrams } from '../diagram';
 import type { Network } from '../network';
 import { waysFrom, type Way } from './boardings';
 import { daysByType, patternOf, type CalendarDay } from './day-types';
-import { groupBy } from './published';
 
 export interface TimetableSources {
   network: Network;
@@ -125,10 +125,9 @@ function lineTimetables(
   const drawn = new Map<string, Sheet[]>();
   function sheetsOn(day: CalendarDay) {
     const key = reachesIn ? day.date : patternOf(day, services);
-    const sheets =
-      drawn.get(key) ?? ways.map(way => sheetOf(sources, way, day));
-    drawn.set(key, sheets);
-    return sheets;
+    return getOrAdd(drawn, key, () =>
+      ways.map(way => sheetOf(sources, way, day)),
+    );
   }
 
   const types = daysByType(sources.days, services);
