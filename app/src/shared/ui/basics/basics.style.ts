@@ -55,4 +55,6 @@ export const useStyles = makeStyles(({ colours, space, radius, shadow }) => ({
     gap: space.sm,
     paddingVertical: 10,
   },
+  wholeLine: { flexBasis: '100%' },
+  actionBelow: { marginTop: -space.lg },
 }));

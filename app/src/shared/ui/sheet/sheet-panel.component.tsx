@@ -78,9 +78,9 @@ export function SheetPanel(sheet: SheetProps) {
         enableDynamicSizing={!tall}
         maxDynamicContentSize={modal ? undefined : height * BESIDE_SCREEN}
         enableContentPanningGesture={false}
-        // Room for overdragging would be counted as content in a browser.
         enableOverDrag={false}
-        overDragResistanceFactor={0}
+        // A browser would scroll the clipping frame to whatever takes the focus as it slides in.
+        detached={modal}
         topInset={modal ? insets.top : 0}
         animationConfigs={MOTION}
         handleComponent={Handle}
@@ -100,7 +100,7 @@ export function SheetPanel(sheet: SheetProps) {
             </View>
           </BottomSheetScrollView>
         ) : (
-          <View style={[styles.content, styles.fill]}>{sheet.children}</View>
+          <View style={styles.fill}>{sheet.children}</View>
         )}
       </BottomSheet>
     </Heading>
