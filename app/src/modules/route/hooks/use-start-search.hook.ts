@@ -1,5 +1,5 @@
-import { geoPlaceId } from '@ttr/contract';
-import { useRef } from 'react';
+import { geoPlaceId, type Point } from '@ttr/contract';
+import { useCallback, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { fetchResource } from '../../../core/backend';
 import { now } from '../../../core/clock';
@@ -12,6 +12,7 @@ import {
   leavingNow,
   toTrip,
   type Search,
+  type SearchOptions,
   type Trip,
 } from '../rules/search';
 import { tripSearched } from '../store/recent-searches.slice';
@@ -27,43 +28,55 @@ const SCREEN_CHANGE_MS = 400;
 const pause = (time: number) =>
   new Promise<void>(resolve => setTimeout(resolve, time));
 
+async function located(
+  search: Search,
+  locate: () => Promise<Point | undefined>,
+): Promise<Search | undefined> {
+  const end = (['from', 'to'] as const).find(each => isHere(search[each]));
+  if (!end) return search;
+  const point = await locate();
+  return point && { ...search, [end]: { id: geoPlaceId(point), name: '' } };
+}
+
+async function openResults(search: Search, options: SearchOptions) {
+  // The results screen is the one to show a failure.
+  const reply = fetchResource(routesFor(search, options)).catch(() => null);
+  await Promise.race([reply, pause(QUICK_REPLY_MS)]);
+  navigate('RouteResults', { search });
+}
+
 /** Opens the results of a search, after finding the rider if it starts or ends where they are. */
 export function useStartSearch() {
-  const starting = useRef(false);
   const t = useT();
   const dispatch = useDispatch();
   const options = useSelector(selectOptions);
   const { locate, status } = useLocation();
+  const starting = useRef(false);
 
-  async function located(search: Search): Promise<Search | undefined> {
-    const end = (['from', 'to'] as const).find(each => isHere(search[each]));
-    if (!end) return search;
-    const point = await locate();
-    return point && { ...search, [end]: { id: geoPlaceId(point), name: '' } };
-  }
+  const start = useCallback(
+    async (wanted: Search) => {
+      // A double tap starts one search.
+      if (starting.current) return;
+      starting.current = true;
+      const search = await located(wanted, locate);
+      if (search) {
+        await openResults(search, options);
+        setTimeout(
+          () => dispatch(tripSearched(search, now())),
+          SCREEN_CHANGE_MS,
+        );
+      } else {
+        showToast(t('locationFailed'), 'danger');
+      }
+      starting.current = false;
+    },
+    [dispatch, locate, options, t],
+  );
 
-  async function open(wanted: Search) {
-    const search = await located(wanted);
-    if (!search) return showToast(t('locationFailed'), 'danger');
-    // The results screen is the one to show a failure.
-    const reply = fetchResource(routesFor(search, options)).catch(() => null);
-    await Promise.race([reply, pause(QUICK_REPLY_MS)]);
-    navigate('RouteResults', { search });
-    const searched = tripSearched(search, now());
-    setTimeout(() => dispatch(searched), SCREEN_CHANGE_MS);
-  }
+  const startNow = useCallback(
+    (trip: Trip) => void start({ ...toTrip(trip), ...leavingNow(now()) }),
+    [start],
+  );
 
-  /** A double tap starts one search. */
-  async function start(search: Search) {
-    if (starting.current) return;
-    starting.current = true;
-    await open(search).finally(() => (starting.current = false));
-  }
-
-  return {
-    start,
-    startNow: (trip: Trip) =>
-      void start({ ...toTrip(trip), ...leavingNow(now()) }),
-    locationStatus: status,
-  };
+  return { start, startNow, locationStatus: status };
 }

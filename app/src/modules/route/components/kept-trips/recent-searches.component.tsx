@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -20,7 +21,10 @@ interface Props {
   onRepeat: (trip: Trip) => void;
 }
 
-export function RecentSearches({ disabled, onRepeat }: Props) {
+export const RecentSearches = memo(function RecentSearches({
+  disabled,
+  onRepeat,
+}: Props) {
   const words = useWords();
   const dispatch = useDispatch();
   const searches = useSelector(selectRecentSearches);
@@ -51,4 +55,4 @@ export function RecentSearches({ disabled, onRepeat }: Props) {
       </Group>
     </View>
   );
-}
+});

@@ -13,7 +13,8 @@ import { AxisRuler } from '../../components/route-list/axis-ruler.component';
 import { EarlierLater } from '../../components/route-list/earlier-later.component';
 import { RouteList } from '../../components/route-list/route-list.component';
 import { useClockAxis } from '../../hooks/use-clock-axis.hook';
-import { SORTS } from '../../rules/ranking';
+import { SORTS, type Sort } from '../../rules/ranking';
+import type { Search } from '../../rules/search';
 import { adviceFor } from '../../wording/advice';
 import { searchSummary, tripName } from '../../wording/search-words';
 import { useWords } from '../../wording/words';
@@ -22,6 +23,18 @@ import { useRouteResults } from './route-results.view-model';
 
 /** The ruler, among the scroll view's children. */
 const STICKY = [1];
+
+/** Another search, or another order, starts from the top of the list. */
+function useBackToTop(search: Search, sort: Sort) {
+  const list = useRef<ScrollView>(null);
+  const isOpen = useRef(false);
+  useEffect(() => {
+    // Scrolling a list that has only just appeared would force an early layout.
+    if (isOpen.current) list.current?.scrollTo({ y: 0, animated: false });
+    isOpen.current = true;
+  }, [search, sort]);
+  return list;
+}
 
 export function RouteResultsScreen() {
   const styles = useStyles();
@@ -32,10 +45,7 @@ export function RouteResultsScreen() {
   const { routes, notice } = results.data ?? {};
   const [listWidth, setListWidth] = useState<number>();
   const axis = useClockAxis(routes, listWidth);
-  const list = useRef<ScrollView>(null);
-  useEffect(() => {
-    list.current?.scrollTo({ y: 0, animated: false });
-  }, [search, model.sort]);
+  const list = useBackToTop(search, model.sort);
   const isEmpty = routes?.length === 0;
   const told = notice ?? (isEmpty ? ({ kind: 'no-route' } as const) : null);
 

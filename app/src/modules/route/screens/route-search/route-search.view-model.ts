@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { modeSchema } from '@ttr/contract';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
 import { useOnline } from '../../../../core/backend';
 import { now } from '../../../../core/clock';
@@ -61,6 +61,15 @@ export function useRouteSearch() {
     if (isSubmitted) void form.trigger();
   }
 
+  const { reset } = form;
+  const repeat = useCallback(
+    ({ from, to, via, modes }: Trip) => {
+      reset({ ...BLANK, from, to, modes, via: via ?? null });
+      startNow({ from, to, via, modes });
+    },
+    [reset, startNow],
+  );
+
   const hasNoTimetable = meta.data?.timetable === null;
   return {
     fields,
@@ -70,10 +79,7 @@ export function useRouteSearch() {
       return fault && t(`fault.${fault}`);
     },
     submit: () => void form.handleSubmit(start)(),
-    repeat: ({ from, to, via, modes }: Trip) => {
-      form.reset({ ...BLANK, from, to, modes, via: via ?? null });
-      startNow({ from, to, via, modes });
-    },
+    repeat,
     canSearch: online && !hasNoTimetable,
     online,
     hasNoTimetable,
