@@ -1,6 +1,6 @@
 import { groupByOwner, membersOf, NO_DROP_OFF, NO_PICKUP } from '@ttr/planner';
 import { getOrAdd } from '../../core/multimap';
-import { LIMITS } from './faults';
+import { brokenFeed, LIMITS } from './faults';
 import { NONE, type Call, type Feed, type Stop, type Trip } from './feed';
 import type { IdList } from './id-list';
 import { IntList } from './int-list';
@@ -70,6 +70,7 @@ export async function readStopTimes(
   known: Known,
 ): Promise<Pick<Feed, 'patterns' | 'times'>> {
   const { count, callsOf } = await readRows(reader, known);
+  if (count === 0) throw brokenFeed('stop_times.txt has no rows.');
   const skip = (line: number, cause: string) =>
     reader.skipped.add('stop_times.txt', line, cause);
   const patterns: Call[][] = [];
