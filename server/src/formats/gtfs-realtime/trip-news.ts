@@ -37,7 +37,8 @@ export interface TripUpdate extends TripMention {
   cancelled: boolean;
   /** Seconds, for the calls before the first update. */
   delay?: number;
-  calls: CallUpdate[];
+  /** Made on demand: a large message has too many to hold twice over. */
+  calls(): CallUpdate[];
 }
 
 export interface VehicleUpdate extends TripMention, CallReference {
@@ -103,11 +104,15 @@ const callUpdate = (update: wire.TripUpdate.IStopTimeUpdate): CallUpdate => ({
 
 function tripUpdate(update: wire.ITripUpdate, sentAt: Instant): TripUpdate {
   const relationship: number = update.trip.scheduleRelationship ?? 0;
+  const { tripId, startDate, startTime, observedAt } = mention(update, sentAt);
   return {
-    ...mention(update, sentAt),
+    tripId,
+    startDate,
+    startTime,
+    observedAt,
     cancelled: relationship === CANCELED || relationship === DELETED,
     delay: stated(update, 'delay'),
-    calls: update.stopTimeUpdate?.map(callUpdate) ?? [],
+    calls: () => update.stopTimeUpdate?.map(callUpdate) ?? [],
   };
 }
 
@@ -166,7 +171,7 @@ export function tripNewsOf(
       news.trips.push({
         ...mention(update, sentAt),
         cancelled: false,
-        calls: [],
+        calls: () => [],
       });
     } else if (update) {
       news.trips.push(tripUpdate(update, sentAt));

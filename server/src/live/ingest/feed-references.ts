@@ -1,5 +1,11 @@
 import { parseDay } from '@ttr/contract';
-import { callCount, stationAt, type Position, type Run } from '@ttr/planner';
+import {
+  callAt,
+  callCount,
+  stationAt,
+  type Position,
+  type Run,
+} from '@ttr/planner';
 import { memoise } from '../../core/memoise';
 import type { CallReference, TripMention } from '../../formats/gtfs-realtime';
 import type { Network } from '../../network';
@@ -33,6 +39,20 @@ export function feedReferences(network: Network, feed: string) {
       observedAt,
     );
 
+  /** Whether a stop id names another station than the call's. Nearly always it is its very stop. */
+  function contradicts(run: Run, position: Position, stopId?: string) {
+    if (stopId === undefined) return false;
+    const { id } =
+      network.stops[schedule.calls.stop[callAt(schedule, run.trip, position)]];
+    if (id.length === feed.length + 1 + stopId.length && id.endsWith(stopId))
+      return false;
+    const station = stationOf(stopId);
+    return (
+      station !== undefined &&
+      station !== stationAt(schedule, run.trip, position)
+    );
+  }
+
   /** By its sequence, unless the stop that comes with it shows that to be miscounted. */
   function callOf(
     run: Run,
@@ -40,19 +60,15 @@ export function feedReferences(network: Network, feed: string) {
     from: Position = 0,
   ): Position | undefined {
     const count = callCount(schedule, run.trip);
-    const station = stopId === undefined ? undefined : stationOf(stopId);
-    const isAtStop = (position: Position) =>
-      stationAt(schedule, run.trip, position) === station;
     if (sequence !== undefined) {
       const position = positionFrom(schedule, run, sequence, from);
       const exists =
         position < count && sequenceAt(schedule, run, position) === sequence;
-      if (exists && (station === undefined || isAtStop(position))) {
-        return position;
-      }
+      if (exists && !contradicts(run, position, stopId)) return position;
     }
+    const station = stopId === undefined ? undefined : stationOf(stopId);
     for (let position = from; position < count; position++) {
-      if (isAtStop(position)) return position;
+      if (stationAt(schedule, run.trip, position) === station) return position;
     }
     return undefined;
   }

@@ -11,13 +11,24 @@ export function findRun(
 ): Run | undefined {
   if (trip === undefined) return undefined;
   const today = calendarDay(near, schedule.timeZone);
-  const distance = (run: Run) => {
+  let nearest: Run | undefined;
+  let least = Infinity;
+  for (const candidate of day === undefined
+    ? [today, today - 1, today + 1]
+    : [day]) {
+    const run = { trip, day: candidate };
     const times = timesOf(schedule, run);
-    return Math.max(times.dep(0) - near, near - times.arr(times.last));
-  };
-  const days = day === undefined ? [today, today - 1, today + 1] : [day];
-  return days
-    .map(candidate => ({ trip, day: candidate }))
-    .sort((a, b) => distance(a) - distance(b))
-    .find(run => runsOn(schedule, schedule.trips.service[trip], run.day));
+    const distance = Math.max(
+      times.dep(0) - near,
+      near - times.arr(times.last),
+    );
+    if (
+      distance < least &&
+      runsOn(schedule, schedule.trips.service[trip], candidate)
+    ) {
+      nearest = run;
+      least = distance;
+    }
+  }
+  return nearest;
 }

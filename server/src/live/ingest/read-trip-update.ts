@@ -14,9 +14,15 @@ const delayOf = (event: StopEvent | undefined, scheduled: Instant) =>
   credible(event?.time ? (event.time - scheduled) / SECOND : event?.delay);
 
 /** Most feeds repeat one delay at every stop; only its changes are kept. */
-function addStep(steps: DelayStep[], step: DelayStep) {
+function addStep(
+  steps: DelayStep[],
+  sequence: number,
+  arrival: number,
+  departure: number,
+) {
   const carried = steps.at(-1)?.[2];
-  if (step[1] !== carried || step[2] !== carried) steps.push(step);
+  if (arrival !== carried || departure !== carried)
+    steps.push([sequence, arrival, departure]);
 }
 
 export function readTripUpdate(
@@ -39,24 +45,25 @@ export function readTripUpdate(
   if (delay !== undefined) steps.push([0, delay, delay]);
 
   const times = timesOf(schedule, run);
+  const calls = update.calls();
   let next = 0;
-  for (const call of update.calls) {
+  for (const call of calls) {
     const position = references.callOf(run, call, next);
     if (position === undefined) continue;
     next = position + 1;
     const sequence = sequenceAt(schedule, run, position);
     if (call.kind === 'skipped') skipped.push(sequence);
-    if (call.kind === 'no-data') addStep(steps, [sequence]);
+    if (call.kind === 'no-data') steps.push([sequence]);
     if (call.kind !== 'timed') continue;
 
     const arrival = delayOf(call.arrival, times.arr(position));
     const departure = delayOf(call.departure, times.dep(position)) ?? arrival;
     if (departure !== undefined) {
-      addStep(steps, [sequence, arrival ?? departure, departure]);
+      addStep(steps, sequence, arrival ?? departure, departure);
     }
   }
 
-  const misread = update.calls.length > 0 && next === 0;
+  const misread = calls.length > 0 && next === 0;
   return misread && !cancelled && steps.length === 0
     ? { outcome: 'unplaced' }
     : { outcome: 'read', run, prediction };

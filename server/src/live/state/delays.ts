@@ -15,10 +15,8 @@ function keepInOrder(schedule: Schedule, live: LiveRun): void {
   if (firstKnown >= arrDelay.length) return;
   let earliest = -Infinity;
   for (let at = firstKnown; at < arrDelay.length; at++) {
-    const [arr, dep] = [
-      arrivalAt(schedule, trip, at),
-      departureAt(schedule, trip, at),
-    ];
+    const arr = arrivalAt(schedule, trip, at);
+    const dep = departureAt(schedule, trip, at);
     arrDelay[at] = Math.max(arrDelay[at], earliest - arr);
     depDelay[at] = Math.max(depDelay[at], arr + arrDelay[at] - dep);
     earliest = dep + depDelay[at];

@@ -26,24 +26,41 @@ export interface RunTimes {
 /** Many timetables give one time for both arriving and leaving. */
 const SHORTEST_STOP = 25 * SECOND;
 
+/** A class, because a realtime message makes several for each of its thousands of trips. */
+class TimesOfRun implements RunTimes {
+  readonly last: Position;
+  private readonly dayStart: Instant;
+
+  constructor(
+    private readonly schedule: Schedule,
+    private readonly run: Run,
+    private readonly live?: LiveRun,
+  ) {
+    this.last = callCount(schedule, run.trip) - 1;
+    this.dayStart = instantOf(schedule, run.day, 0);
+  }
+
+  arr(at: Position): Instant {
+    const scheduled = arrivalAt(this.schedule, this.run.trip, at);
+    return (
+      this.dayStart + (scheduled + (this.live?.arrDelay[at] ?? 0)) * SECOND
+    );
+  }
+
+  dep(at: Position): Instant {
+    const scheduled = departureAt(this.schedule, this.run.trip, at);
+    return (
+      this.dayStart + (scheduled + (this.live?.depDelay[at] ?? 0)) * SECOND
+    );
+  }
+}
+
 /** A run's scheduled times, or with `live` its expected ones. */
-export function timesOf(
+export const timesOf = (
   schedule: Schedule,
   run: Run,
   live?: LiveRun,
-): RunTimes {
-  const start = instantOf(schedule, run.day, 0);
-  return {
-    last: callCount(schedule, run.trip) - 1,
-    arr: at =>
-      start +
-      (arrivalAt(schedule, run.trip, at) + (live?.arrDelay[at] ?? 0)) * SECOND,
-    dep: at =>
-      start +
-      (departureAt(schedule, run.trip, at) + (live?.depDelay[at] ?? 0)) *
-        SECOND,
-  };
-}
+): RunTimes => new TimesOfRun(schedule, run, live);
 
 /** Where the times put a train; at either end of its trip before and after it. */
 export function spotAt(times: RunTimes, instant: Instant): Spot {

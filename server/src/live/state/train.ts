@@ -58,9 +58,30 @@ function heldSince(
   return stayed >= HELD_AFTER && tooLong ? from : undefined;
 }
 
-const lateFrom = ({ sequence }: Sighting, delay: number): DelayStep[] => [
-  [sequence, delay, delay],
-];
+const lateFrom = ({ sequence, observedAt }: Sighting, delay: number) => ({
+  steps: [[sequence, delay, delay] satisfies DelayStep],
+  observedAt,
+});
+
+function withDelays(
+  schedule: Schedule,
+  run: Run,
+  report: Report,
+  { steps, observedAt }: { steps: readonly DelayStep[]; observedAt: Instant },
+): Train {
+  const { prediction, sighting } = report;
+  const live = spreadDelays(schedule, run, steps);
+  live.cancelled = prediction?.cancelled ?? false;
+  if (prediction?.skipped.length) {
+    live.skipped = prediction.skipped
+      .map(sequence => positionFrom(schedule, run, sequence))
+      .filter(position => position < live.arrDelay.length);
+  }
+  const spot = sighting && spotOf(schedule, run, sighting);
+  return { report, live, delaysAt: observedAt, spot };
+}
+
+const NO_DELAYS = { steps: [], observedAt: 0 };
 
 export function readReport(
   schedule: Schedule,
@@ -69,19 +90,9 @@ export function readReport(
 ): Train {
   const { prediction, sighting } = report;
   const spot = sighting && spotOf(schedule, run, sighting);
-  const withDelays = (steps: readonly DelayStep[], delaysAt: Instant) => {
-    const live = spreadDelays(schedule, run, steps);
-    if (prediction) {
-      live.cancelled = prediction.cancelled;
-      live.skipped = prediction.skipped
-        .map(sequence => positionFrom(schedule, run, sequence))
-        .filter(position => position < live.arrDelay.length);
-    }
-    return { report, live, delaysAt, spot };
-  };
-  const predicted = () =>
-    withDelays(prediction?.steps ?? [], prediction?.observedAt ?? 0);
-  if (!sighting || !spot) return predicted();
+  if (!sighting || !spot) {
+    return withDelays(schedule, run, report, prediction ?? NO_DELAYS);
+  }
 
   // A train that is still where it should have left is at least that late.
   const { observedAt } = sighting;
@@ -91,19 +102,18 @@ export function readReport(
     sighting.delay === undefined &&
     prediction?.steps.length &&
     observedAt - prediction.observedAt < POSITION_GONE_AFTER;
-  const train = predictionHolds
-    ? predicted()
-    : withDelays(lateFrom(sighting, sighting.delay ?? overdue), observedAt);
+  const delays = predictionHolds
+    ? prediction
+    : lateFrom(sighting, sighting.delay ?? overdue);
+  const train = withDelays(schedule, run, report, delays);
 
   const held = heldSince(schedule, train.live, sighting, spot);
   if (held === undefined) return train;
-  const understated = delayAt(train.live, spot) < overdue;
-  return {
-    ...(understated
-      ? withDelays(lateFrom(sighting, overdue), observedAt)
-      : train),
-    heldSince: held,
-  };
+  const atLeastOverdue =
+    delayAt(train.live, spot) < overdue
+      ? withDelays(schedule, run, report, lateFrom(sighting, overdue))
+      : train;
+  return { ...atLeastOverdue, heldSince: held };
 }
 
 /** Seconds late for whatever the train does next, or at the first call that is known. */
