@@ -1,5 +1,8 @@
 const { join } = require('node:path');
 
+// Far from the network's zone, so that any use of the phone's own shows.
+process.env.TZ = 'America/Los_Angeles';
+
 /** Packages that ship ES modules or Flow. */
 const UNCOMPILED = [
   '(jest-)?react-native[^/]*',

@@ -35,4 +35,7 @@ jest.mock('react-native-background-fetch', () => ({
   stop: jest.fn(async () => true),
 }));
 
+for (const kind of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${kind}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 NativeModules.NfcManager = nfcChip.nativeModule;

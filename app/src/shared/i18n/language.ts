@@ -4,7 +4,9 @@ import { useSyncExternalStore } from 'react';
 import { findBestLanguageTag } from 'react-native-localize';
 
 const phoneLanguage = (): Language =>
-  findBestLanguageTag(languageSchema.options)?.languageTag ?? 'en';
+  findBestLanguageTag(languageSchema.options)?.languageTag === 'ja'
+    ? 'ja'
+    : 'en';
 
 export const i18n = createInstance();
 
