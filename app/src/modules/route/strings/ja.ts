@@ -133,7 +133,7 @@ export const ja: Translation<typeof en> = {
   fareTo: '{{place}}まで{{fare}}',
   'car.transfer': '乗換には{{car}}号車が便利です',
   'car.exit': '{{exit}}には{{car}}号車が便利です',
-  whereIsTrain: 'この列車の走行位置',
+  whereIsTrain: '走行位置',
   fare: '運賃・料金',
   total: '合計',
   surcharge: 'うち特急料金など{{fare}}',

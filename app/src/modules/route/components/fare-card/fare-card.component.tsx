@@ -30,6 +30,7 @@ export function FareCard({ route }: { route: Route }) {
   const { t } = words;
   const parts = fareParts(route);
   if (parts.length === 0) return null;
+  const isItemised = parts.some(part => part.fare !== null);
   const caveat =
     route.fare === null
       ? t('fareUnknownHelp')
@@ -39,9 +40,14 @@ export function FareCard({ route }: { route: Route }) {
     <View>
       <SectionHeader title={t('fare')} />
       <Group>
-        {parts.map(part => (
-          <PartRow key={part.first.dep} part={part} currency={route.currency} />
-        ))}
+        {isItemised &&
+          parts.map(part => (
+            <PartRow
+              key={part.first.dep}
+              part={part}
+              currency={route.currency}
+            />
+          ))}
         <Row
           title={t('total')}
           subtitle={caveat || undefined}

@@ -6,7 +6,7 @@ import { Text, Touchable } from '../../../../shared/ui';
 import type { Call } from '../../rules/itinerary';
 import { endName } from '../../wording/route-words';
 import { useWords } from '../../wording/words';
-import { MAX_TIME_SCALE, useStyles } from './itinerary.style';
+import { useStyles } from './itinerary.style';
 import { StepRow, type Track } from './step-row.component';
 
 function Station({ call: { placeId, place, platform, exit } }: { call: Call }) {
@@ -59,7 +59,6 @@ export function CallStep({ call, above, below }: Props) {
           bold={!isThrough}
           variant={isThrough ? 'caption' : 'body'}
           colour={call.late ? 'warning' : ink}
-          maxFontSizeMultiplier={MAX_TIME_SCALE}
         >
           {words.format.clock(call.at)}
         </Text>

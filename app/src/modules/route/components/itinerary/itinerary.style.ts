@@ -2,8 +2,8 @@ import { makeStyles, TOUCH_TARGET } from '../../../../shared/theme';
 
 export const TIME_WIDTH = 48;
 
-/** Larger times would leave a narrow phone no room for the stations. */
-export const MAX_TIME_SCALE = 1.25;
+/** From this text size on, nothing stands beside the words: times and badges go above them. */
+export const STACKED_FROM = 1.4;
 
 const dot = (size: number) =>
   ({
@@ -41,7 +41,8 @@ export const useStyles = makeStyles(({ colours, space, radius }) => ({
   },
   stopMarker: { ...dot(5), backgroundColor: colours.card },
   words: { flex: 1, justifyContent: 'center' },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
+  stacked: { alignItems: 'flex-start' },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   station: {
     ...wrapping,

@@ -1,6 +1,7 @@
 import type { Instant, Route } from '@ttr/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../../../core/device';
 import { joinParts } from '../../../../shared/format';
 import type { Colour } from '../../../../shared/theme';
 import { Icon, LineBadge, Text } from '../../../../shared/ui';
@@ -21,7 +22,7 @@ import {
 } from '../../wording/route-words';
 import { useWords, type Words } from '../../wording/words';
 import { MODE_LOOKS } from '../mode-looks';
-import { MAX_TIME_SCALE, useStyles } from './itinerary.style';
+import { STACKED_FROM, useStyles } from './itinerary.style';
 import {
   CarAdvice,
   LineTrouble,
@@ -81,11 +82,7 @@ function StopsOnTheWay({ ride, track }: Pick<Props, 'ride' | 'track'>) {
       above={track}
       marker={styles.stopMarker}
       time={
-        <Text
-          variant="caption"
-          colour="muted"
-          maxFontSizeMultiplier={MAX_TIME_SCALE}
-        >
+        <Text variant="caption" colour="muted">
           {format.clock(stop.arr)}
         </Text>
       }
@@ -101,6 +98,7 @@ export function RideStep(props: Props) {
   const { ride, track, trouble } = props;
   const styles = useStyles();
   const words = useWords();
+  const isStacked = useFontScale() >= STACKED_FROM;
   const [showsStops, setShowsStops] = useState(false);
   const { line, lineId, mode, stops = [], metres } = ride;
   const service = serviceText(words, ride);
@@ -115,7 +113,7 @@ export function RideStep(props: Props) {
     <>
       <StepRow above={track}>
         <View style={styles.ride}>
-          <View style={styles.inline}>
+          <View style={isStacked ? styles.stacked : styles.inline}>
             {line && mode !== 'bike' ? (
               <LineBadge line={{ ...line, mode }} />
             ) : (

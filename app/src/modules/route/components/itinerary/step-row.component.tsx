@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFontScale } from '../../../../core/device';
-import { MAX_TIME_SCALE, TIME_WIDTH, useStyles } from './itinerary.style';
+import { STACKED_FROM, TIME_WIDTH, useStyles } from './itinerary.style';
 
 export type Track = 'on-foot' | { colour: string };
 
@@ -24,16 +24,22 @@ interface Props extends PropsWithChildren {
 /** One row of the itinerary: a time, its piece of the track, and the words. */
 export function StepRow({ time, above, below, marker, children }: Props) {
   const styles = useStyles();
-  const width = TIME_WIDTH * Math.min(useFontScale(), MAX_TIME_SCALE);
+  const scale = useFontScale();
+  const isStacked = scale >= STACKED_FROM;
   return (
     <View style={styles.row}>
-      <View style={[styles.time, { width }]}>{time}</View>
+      {!isStacked && (
+        <View style={[styles.time, { width: TIME_WIDTH * scale }]}>{time}</View>
+      )}
       <View style={styles.track}>
         <HalfTrack track={above} />
         {below !== undefined && <HalfTrack track={below ?? undefined} />}
         {marker ? <View style={marker} /> : null}
       </View>
-      <View style={styles.words}>{children}</View>
+      <View style={styles.words}>
+        {isStacked && time}
+        {children}
+      </View>
     </View>
   );
 }

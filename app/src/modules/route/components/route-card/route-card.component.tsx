@@ -63,7 +63,7 @@ export const RouteCard = memo(function RouteCard({
           <Text bold colour="text">
             {format.duration(route.duration)}
           </Text>
-          {` · ${t('transfers', { count: route.transfers })} · `}
+          {`\u00a0· ${t('transfers', { count: route.transfers })}\u00a0· `}
           {route.fare === null ? (
             fare
           ) : (

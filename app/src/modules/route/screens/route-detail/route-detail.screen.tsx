@@ -60,7 +60,7 @@ export function RouteDetailScreen() {
     <Screen
       title={timesText(words, route)}
       subtitle={joinParts(
-        format.day(routeSpan(route).start),
+        !model.isToday && format.day(routeSpan(route).start),
         format.zoneLabel,
         routeFacts(words, route, model.ticket),
       )}

@@ -1,4 +1,4 @@
-import { MINUTE, type Instant, type Route } from '@ttr/contract';
+import { calendarDay, MINUTE, type Instant, type Route } from '@ttr/contract';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOnline, useResource } from '../../../../core/backend';
 import { useNow } from '../../../../core/clock';
@@ -8,6 +8,7 @@ import { showToast } from '../../../../shared/ui';
 import { useStartSearch } from '../../hooks/use-start-search.hook';
 import { useTroubleOf } from '../../hooks/use-trouble.hook';
 import { routesFor } from '../../repositories/route.repository';
+import { routeSpan } from '../../rules/journey';
 import { leavingNow, toTrip, type Search } from '../../rules/search';
 import {
   routeSaved,
@@ -67,11 +68,14 @@ export function useRouteDetail() {
   const shown = useShownRoute();
   const { trip, route, ticket, asOf, isSaved, isOutdated } = shown;
   const isLive = !isSaved && !isOutdated && now - asOf < LIVE_FOR;
+  const { zone } = words.format;
   const id = savedRouteId(route);
 
   return {
     ...shown,
     online,
+    isToday:
+      calendarDay(routeSpan(route).start, zone) === calendarDay(now, zone),
     /** When the route's live data dates from, if it is too old to pass for current. */
     staleSince: isLive ? undefined : asOf,
     troubleOf: useTroubleOf(isLive ? asOf : undefined),
