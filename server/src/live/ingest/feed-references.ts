@@ -10,6 +10,7 @@ import { memoise } from '../../core/memoise';
 import type { CallReference, TripMention } from '../../formats/gtfs-realtime';
 import type { Network } from '../../network';
 import { positionFrom, sequenceAt } from '../state/run-times';
+import { tripIndexOf } from '../state/trip-index';
 import { findRun } from './find-run';
 
 export type FeedReferences = ReturnType<typeof feedReferences>;
@@ -32,9 +33,9 @@ export function feedReferences(network: Network, feed: string) {
   }: TripMention) =>
     findRun(
       schedule,
-      network.findTrip(`${feed}:${tripId}`) ??
+      tripIndexOf(network, `${feed}:${tripId}`) ??
         // Each start of a trip that runs by frequency is imported as a trip of its own.
-        network.findTrip(`${feed}:${tripId}@${startTime.padStart(8, '0')}`),
+        tripIndexOf(network, `${feed}:${tripId}@${startTime.padStart(8, '0')}`),
       startDate ? dayOf(startDate) : undefined,
       observedAt,
     );

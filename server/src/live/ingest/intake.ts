@@ -9,6 +9,7 @@ import {
   type Report,
 } from '../state/report';
 import { timesOf } from '../state/run-times';
+import { tripIndexOf } from '../state/trip-index';
 import type { Reading } from './reading';
 
 /** What a message changes. */
@@ -92,7 +93,7 @@ export function withdrawOmitted(
     if (!prediction || prediction.observedAt >= sentAt) continue;
     if (!tripId.startsWith(`${feed}:`) || predicted.has(key)) continue;
     const { cancelled, steps, skipped } = prediction;
-    const trip = network.findTrip(tripId);
+    const trip = tripIndexOf(network, tripId);
     if (trip === undefined || !(cancelled || steps.length || skipped.length))
       continue;
     const times = timesOf(network.schedule, { trip, day });

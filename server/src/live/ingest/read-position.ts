@@ -7,6 +7,7 @@ import {
 } from '@ttr/contract';
 import type { Run } from '@ttr/planner';
 import { sequenceAt, stayAt, timesOf, type Spot } from '../state/run-times';
+import { tripIndexOf } from '../state/trip-index';
 import { pathOf, type Railway } from '../state/places';
 import { findRun } from './find-run';
 import type { Reading } from './reading';
@@ -42,7 +43,7 @@ export function readPosition(
   const due = observedAt - record.delayMin * MINUTE;
   const run = findRun(
     network.schedule,
-    network.findTrip(record.tripId),
+    tripIndexOf(network, record.tripId),
     record.serviceDate ? parseDay(record.serviceDate) : undefined,
     due,
   );

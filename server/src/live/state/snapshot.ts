@@ -11,6 +11,7 @@ import type { Report } from './report';
 import { runKey } from './run-times';
 import { carryThrough } from './through-delays';
 import { readReport, type Train } from './train';
+import { tripIndexOf } from './trip-index';
 
 /** The reports as they read against one timetable. */
 export interface Snapshot {
@@ -44,7 +45,7 @@ export function snapshotsOn(network: Network) {
   function trainFrom(report: Report): Train | undefined {
     let train = read.get(report);
     if (train) return train;
-    const trip = network.findTrip(report.tripId);
+    const trip = tripIndexOf(network, report.tripId);
     if (trip === undefined) return undefined;
     train = readReport(schedule, { trip, day: report.day }, report);
     read.set(report, train);

@@ -48,7 +48,7 @@ interface StationProps extends Band {
 
 /** About what a name takes at the usual size; wide characters are twice the others. */
 const widthOf = (name: string) =>
-  (name.length + (name.match(/[^ -ſ]/g)?.length ?? 0)) * 7.8;
+  (name.length + (name.match(/[^ -ſ]/g)?.length ?? 0)) * 8.6;
 const PILL_EDGES = 18;
 
 export const StationPill = memo(function StationPill(props: StationProps) {
