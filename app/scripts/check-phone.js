@@ -1,4 +1,5 @@
 // Does as much of a phone build as needs no SDK: autolinking, codegen, the release bundles and hermesc.
+/* eslint-disable @typescript-eslint/no-require-imports -- The app's package is CommonJS, for Metro. */
 const { execFileSync } = require('node:child_process');
 const { existsSync, mkdtempSync, readFileSync, rmSync } = require('node:fs');
 const { tmpdir } = require('node:os');
@@ -64,7 +65,7 @@ function checkPlatform(platform, folder) {
   reactNative(
     ...['bundle', '--platform', platform, '--dev', 'false'],
     ...['--entry-file', 'index.js', '--minify', 'false'],
-    ...['--bundle-output', bundle],
+    ...['--bundle-output', bundle, '--assets-dest', folder],
   );
   check(
     readFileSync(bundle, 'utf8').includes(BACKEND),

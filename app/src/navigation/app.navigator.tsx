@@ -36,6 +36,7 @@ export function AppNavigator() {
       onReady={flushQueuedNavigation}
     >
       <Tabs.Navigator
+        detachInactiveScreens
         screenOptions={{ headerShown: false }}
         tabBar={props => <TabBar {...props} />}
       >

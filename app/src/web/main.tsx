@@ -1,6 +1,7 @@
 import './page.css';
 import './plain-zod';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { currentLanguage, onLanguageChange } from '../shared/i18n';
 import { startApp } from '../start-app';
 
@@ -8,6 +9,9 @@ import { startApp } from '../start-app';
 const markLanguage = () => (document.documentElement.lang = currentLanguage());
 markLanguage();
 onLanguageChange(markLanguage);
+
+// Otherwise the other tabs lie behind the open one, where the keyboard still reaches them.
+enableScreens();
 
 const Root = startApp();
 createRoot(document.getElementById('root') as HTMLElement).render(<Root />);

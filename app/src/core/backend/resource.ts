@@ -71,7 +71,7 @@ export const storedQuery = <T>(resource: Resource<T>) =>
 /** Fetches outside any screen, unless a fresh reply is at hand. */
 export async function fetchResource<T>(resource: Resource<T>): Promise<T> {
   const query = { ...liveQuery(resource), networkMode: 'always' as const };
-  return (await queryClient.fetchQuery(query)).value;
+  return (await queryClient.query(query)).value;
 }
 
 /** Has the screens that show it ask again. */

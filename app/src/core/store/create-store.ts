@@ -38,7 +38,9 @@ export function createStore(slices: KeptSlice[]): {
       dispatch: store.dispatch,
       subscribe: listener => store.subscribe(listener),
       restored,
-      flush: async () => void (await persistor.flush()),
+      async flush() {
+        await persistor.flush();
+      },
     },
   };
 }
