@@ -124,6 +124,8 @@ export const tripSchema = tripPartSchema.extend({
     tripPartSchema.extend({
       /** The trip that it follows. Two follow the same one where the train splits. */
       afterTripId: idSchema,
+      /** That trip's call at which it takes over: its last, unless a portion splits off. */
+      afterSequence: z.number().int(),
     }),
   ),
   /** Where the train is, even while it runs as an earlier or a later trip. */

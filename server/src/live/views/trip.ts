@@ -81,7 +81,11 @@ function onwardOf(view: TripView, first: Run) {
     for (const next of onwardRuns(network.schedule, run, from)) {
       if (parts.length === MAX_LINKED_TRIPS) return;
       const part = partOf(view, next, next.joins);
-      parts.push({ ...part, afterTripId: network.tripId(run.trip) });
+      parts.push({
+        ...part,
+        afterTripId: network.tripId(run.trip),
+        afterSequence: sequenceAt(network.schedule, run, next.leaves),
+      });
       runs.push(next);
       const stops = part.lapLength ? stopsRound + part.calls.length - 1 : 0;
       if (stops < (part.lapLength ?? 1)) follow(next, next.joins, stops);

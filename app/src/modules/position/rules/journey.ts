@@ -28,11 +28,11 @@ export function stopsOf(trip: Trip): Stop[] {
       before?.calls.some(call => call.stationId === junction) ? 1 : 0,
     );
     const splits =
-      before?.calls.at(-1)?.stationId !== junction ||
+      before?.calls.at(-1)?.sequence !== part.afterSequence ||
       trip.onward.some(
         other => other !== part && other.afterTripId === part.afterTripId,
       );
-    if (stops[0] && (splits || part.lineId !== before?.lineId)) {
+    if (stops[0] && (splits || part.lineId !== before.lineId)) {
       stops[0].turn = splits ? 'splits' : 'continues';
     }
     return stops;

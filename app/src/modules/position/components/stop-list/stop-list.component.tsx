@@ -36,9 +36,12 @@ function Turn({ stop: { turn, part } }: { stop: Stop }) {
 export function StopList({ summary, stops, boarding, now }: Props) {
   const { certainty, next, position } = summary;
   // A train that stands at a stop is counted down to the one after.
-  const awaited = summary.stops.at(
-    position?.toRow === undefined ? next + 1 : next,
-  );
+  const standsAt =
+    position && position.toRow === undefined && position.fromStationId;
+  const here = summary.stops
+    .slice(next, next + 1)
+    .find(stop => stop.call.stationId === standsAt);
+  const awaited = summary.stops.at(here ? next + 1 : next);
   return (
     <View>
       {stops.map(stop => (
@@ -51,6 +54,7 @@ export function StopList({ summary, stops, boarding, now }: Props) {
               certainty === 'fresh' && stop === awaited ? now : undefined
             }
             boarding={stop === boarding}
+            standing={stop === here && next < summary.stops.length - 1}
             passed={summary.stops.indexOf(stop) < next}
           />
         </Fragment>

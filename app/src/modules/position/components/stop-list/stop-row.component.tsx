@@ -15,15 +15,18 @@ interface Props {
   /** Set on the stop that is counted down to. */
   countFrom?: Instant;
   boarding: boolean;
+  /** The train stands here now. */
+  standing: boolean;
   passed: boolean;
 }
 
-function useStopWords({ stop, certainty, countFrom, boarding, passed }: Props) {
+function useStopWords(props: Props) {
+  const { stop, certainty, countFrom, boarding, standing, passed } = props;
   const t = useT();
   const common = useCommonT();
   const format = useFormat();
   const { call, part } = stop;
-  const leaving = stop.origin || boarding;
+  const leaving = stop.origin || boarding || standing;
   const expected = leaving ? call.dep : call.arr;
   const [time, scheduled] = [
     expected,
@@ -35,7 +38,7 @@ function useStopWords({ stop, certainty, countFrom, boarding, passed }: Props) {
   return {
     name: format.name(call),
     note: joinParts(
-      boarding && t('boardHere'),
+      boarding && !passed && t('boardHere'),
       call.platform && common('platform', { platform: call.platform }),
       minutes !== undefined &&
         !off &&
