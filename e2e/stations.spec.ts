@@ -63,7 +63,12 @@ test('acceptance check 9: Full lockers', async ({ page, backend }) => {
 
 test('known fault: searching 住吉 lists every station of that name, with its operators and region', async ({
   page,
+  backend,
 }) => {
+  await backend.call('PUT', '/admin/records/stations', [
+    { stationId: 'sample:sumiyoshi', region: '東京都', regionEn: 'Tokyo' },
+    { stationId: 'sample:sumiyoshi-kobe', region: '兵庫県', regionEn: 'Hyogo' },
+  ]);
   await search(page, '住吉');
   await expect(button(page, /^Sumiyoshi 住吉/)).toHaveText([
     /Tokyo · .*Tokyo Metro/,
@@ -175,7 +180,9 @@ test('a favourite’s timetable and floor plan open after a restart with no back
   await expect(button(page, /Scheduled/).first()).toBeVisible();
   await button(page, SHINJUKU).click();
   await expect(
-    shown(page, /Offline — showing saved data from 08:0\d/),
+    page
+      .getByRole('status')
+      .filter({ hasText: /Offline — showing saved data from 08:0\d/ }),
   ).toBeVisible();
   await expect(button(page, DEPARTURE).first()).toBeVisible();
   await openTab(page, 'Floor plan');
