@@ -40,7 +40,7 @@ export function createTaskRunner(): (task: PlanTask) => Plan {
 
   const workspace = derive(
     [part(() => task.timetableVersion)],
-    () => new Workspace(task.timetable),
+    _version => new Workspace(task.timetable),
   );
   const overlay = derive(
     [workspace, opened(() => task.liveRuns)],
