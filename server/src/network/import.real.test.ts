@@ -29,7 +29,12 @@ it.each(OTHERS)(
     );
     expect(trips).toBeGreaterThan(30);
     expect(skipped.map(({ file, count }) => [file, count])).toEqual(
-      file === 'jp-ryobi-bus.zip' ? [['trips.txt', 3]] : [],
+      file === 'jp-ryobi-bus.zip'
+        ? [
+            ['trips.txt', 3],
+            ['fare_rules.txt', 35],
+          ]
+        : [],
     );
   },
   TIMEOUT,
