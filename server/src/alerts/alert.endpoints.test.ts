@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { beforeEach, describe, expect, it } from 'vitest';
 import WebSocket from 'ws';
@@ -151,6 +151,20 @@ describe('the socket', () => {
     const closed = once((await connect(1)).socket, 'close');
     for (let i = 0; i < SOCKET_LIMITS.perDevice; i++) await connect(1);
     expect((await closed)[0]).toBe(4000);
+  });
+
+  it('is refused to an address that has too many, until one closes', async () => {
+    const { sockets } = server.backend.alerts;
+    const held = Array.from(
+      { length: SOCKET_LIMITS.perAddress },
+      () => new EventEmitter(),
+    );
+    held.forEach((socket, i) =>
+      sockets.add(`device ${i}`, '127.0.0.1', socket),
+    );
+    await expect(connect(1)).rejects.toThrow('429');
+    held[0].emit('close');
+    expect((await connect(1)).socket.readyState).toBe(WebSocket.OPEN);
   });
 
   it('is dropped when it stops answering pings', async () => {

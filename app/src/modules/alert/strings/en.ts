@@ -6,10 +6,12 @@ export const en = {
   refused:
     'Notifications aren’t allowed for this app. Allow them in system settings, then try again.',
   'refused.toast': 'Notifications aren’t allowed, so you won’t be alerted',
+  'refused.browser':
+    'Allow notifications in your browser’s settings for this site',
   unsent:
     'These settings haven’t reached the server yet. They’ll be sent as soon as it can be reached.',
   delivery:
-    'Alerts arrive at once while the app is running. While it’s closed, the phone checks every 15 minutes at best, and often much less. On an iPhone, nothing arrives after you swipe the app away.',
+    'Alerts arrive at once while the app is running. While it’s closed, the phone checks every 15 minutes at best, and often far more rarely. On an iPhone, nothing arrives after you swipe the app away.',
 
   lines: 'Subscribed lines',
   'lines.empty': "Subscribe from a line's page",

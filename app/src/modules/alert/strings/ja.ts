@@ -9,6 +9,7 @@ export const ja: Translation<typeof en> = {
   refused:
     '通知が許可されていません。端末の設定で許可してから、もう一度お試しください。',
   'refused.toast': '通知が許可されていないため、お知らせは届きません',
+  'refused.browser': 'ブラウザのサイト設定で通知を許可してください',
   unsent:
     '設定をサーバーに送信できていません。接続でき次第、自動で送信します。',
   delivery:

@@ -1,4 +1,3 @@
-import { openAppSettings } from '../../../../core/device';
 import { useCommonT } from '../../../../shared/i18n';
 import { navigate } from '../../../../shared/navigation';
 import {
@@ -41,7 +40,7 @@ export function NotificationSettingsScreen() {
           message={t('refused')}
           action={{
             label: common('openSettings'),
-            onPress: () => void openAppSettings(),
+            onPress: () => void model.openSystemSettings(),
           }}
         />
       )}

@@ -1,7 +1,9 @@
 import type { DailyHours } from '@ttr/contract';
 import { useDispatch, useSelector } from 'react-redux';
+import { openAppSettings } from '../../../../core/device';
 import { useLines, useOperators } from '../../../../shared/directory';
 import { useFormat } from '../../../../shared/format';
+import { showToast } from '../../../../shared/ui';
 import {
   pushSwitched,
   quietHoursOf,
@@ -49,6 +51,10 @@ export function useNotificationSettings() {
     setPush: (on: boolean) => dispatch(pushSwitched(on)),
     setQuietHours: (hours: DailyHours | undefined) =>
       dispatch(quietHoursSet(hours)),
+    openSystemSettings: async () => {
+      if (!(await openAppSettings()))
+        showToast(t('refused.browser'), 'neutral');
+    },
     clearAll: () => dispatch(allLinesDropped()),
   };
 }
