@@ -13,8 +13,8 @@ export function prepareBigTimetables(
   directory: Source<Directory>,
   edition: Source<unknown>,
 ): void {
-  const waiting = derive([edition], () =>
-    directory.current.stations
+  const waiting = derive([directory, edition], ({ stations }, _edition) =>
+    stations
       .filter(({ size = 0 }) => size >= BIG)
       .sort((a, b) => (b.size ?? 0) - (a.size ?? 0))
       .slice(0, MOST_PREPARED),

@@ -60,7 +60,7 @@ function platformOf(rows: PlatformRow[]): PlatformExit {
   };
 }
 
-/** Gathers one station's flat rows into its platforms. */
+/** Gathers one station's flat rows into its platforms, by line and number. */
 export function platformsOf(
   rows: readonly PlatformRow[],
   { network }: Directory,
@@ -69,6 +69,7 @@ export function platformsOf(
   const groups = groupBy(rows, ({ lineId, platform, direction }) =>
     JSON.stringify([lineId, platform, direction]),
   );
+  const lineOrder = ({ lineId }: PlatformExit) => network.findLine(lineId) ?? 0;
   return [...groups.values()]
     .map(platformOf)
     .flatMap(platform => {
@@ -79,5 +80,7 @@ export function platformsOf(
         direction && diagrams.directionNames(line)[direction];
       return { ...platform, directionName };
     })
-    .sort((a, b) => byNumber(a.platform, b.platform));
+    .sort(
+      (a, b) => lineOrder(a) - lineOrder(b) || byNumber(a.platform, b.platform),
+    );
 }

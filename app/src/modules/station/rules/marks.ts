@@ -23,7 +23,7 @@ const JAPANESE = /[ぁ-ヿ一-鿿]/;
 
 /** Short forms of a name, shortest first: 中, 中快 … or SR, Sp, Spe … */
 function shortForms(name: string): string[] {
-  const letters = [...name.replace(/[\s.&・-]/g, '')];
+  const letters = Array.from(name.replace(/[\s.&・-]/g, ''));
   const starts = letters.map((_, i) => letters.slice(0, i + 1).join(''));
   if (JAPANESE.test(name)) return starts;
   const initials = (name.match(/\b[A-Z]/g) ?? []).join('').slice(0, 3);

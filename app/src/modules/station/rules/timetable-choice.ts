@@ -29,11 +29,7 @@ export function tableOn(
   return (weekday(day) === SATURDAY && ofType('saturday')) || ofType('holiday');
 }
 
-function narrowed<Key extends keyof Wish>(
-  tables: readonly Timetable[],
-  key: Key,
-  wish: Wish,
-) {
+function narrowed(tables: readonly Timetable[], key: keyof Wish, wish: Wish) {
   const wished = tables.filter(table => table[key] === wish[key]);
   return wished.length > 0
     ? wished

@@ -92,7 +92,7 @@ export const ja: Translation<typeof en> = {
   'hint.stairs': '階段',
   'stepFree.yes': '段差なし',
   'stepFree.no': '段差あり',
-  'stepFree.unknown': '段差の有無は不明',
+  'stepFree.unknown': '段差情報なし',
 
   'crowding.1': '空いています',
   'crowding.2': 'やや混雑',
