@@ -1,4 +1,3 @@
-export { readableOn } from './contrast';
 export { makeStyles, ThemeProvider, useTheme } from './theme.provider';
 export { TONES, TOUCH_TARGET, TYPE_SCALE } from './theme';
 export type { Colour, TextVariant, Theme, Tone } from './theme';

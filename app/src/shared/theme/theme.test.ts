@@ -1,4 +1,4 @@
-import { contrast } from './contrast';
+import { contrast } from '../../../test/contrast';
 import { darkTheme, lightTheme, TONES } from './theme';
 
 const PAIRS = [

@@ -13,7 +13,3 @@ export function contrast(one: string, other: string): number {
   const [a, b] = [luminance(one) + 0.05, luminance(other) + 0.05];
   return Math.max(a / b, b / a);
 }
-
-/** White or black, whichever reaches 4.5:1 on a colour that the theme did not choose. */
-export const readableOn = (fill: string): string =>
-  contrast(fill, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';
