@@ -6,6 +6,7 @@ import {
   openApp,
   shown,
 } from './app.js';
+import { routeCards, search } from './route-screens.js';
 import { expect, test } from './support/test.js';
 
 const CHUO = 'sample:chuo-rapid';
@@ -215,4 +216,28 @@ test("a partner's line opens its store page", async ({ page, backend }) => {
   await expect
     .poll(() => page.evaluate(() => globalThis.opened))
     .toBe(line.playStoreUrl);
+});
+
+test('a leg opens the view on its train, or says when it sets out', async ({
+  page,
+}) => {
+  await openApp(page);
+  await search(page, 'Shinjuku', 'Mitaka');
+  await routeCards(page).first().click();
+  await page
+    .getByRole('button', { name: 'Where is this train?' })
+    .first()
+    .click();
+  await expect(
+    markers(page).and(page.locator('[aria-expanded="true"]')),
+  ).toBeInViewport();
+
+  await page.goBack();
+  await page.goBack();
+  await routeCards(page).last().click();
+  await page
+    .getByRole('button', { name: 'Where is this train?' })
+    .first()
+    .click();
+  await expect(shown(page, /Sets out from .+ at 08:\d\d/)).toBeVisible();
 });
