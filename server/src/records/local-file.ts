@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { because, FaultyFile, quote, type Reading } from '../formats/sheet';
 import { LIMITS, megabytes } from '../http/limits';
@@ -8,23 +8,17 @@ const LIMIT = megabytes(LIMITS.fileBytes);
 
 function readLimited(path: string, shownAs: string): Reading<Buffer> {
   const name = quote(shownAs);
-  try {
-    if (statSync(path).size <= LIMITS.fileBytes) {
-      return { value: readFileSync(path) };
-    }
-  } catch (error) {
-    const { code = '' } = error as NodeJS.ErrnoException;
-    return code === 'ENOENT'
-      ? because(`There is no file ${name}.`, `${name} がありません。`)
-      : because(
-          `${name} cannot be read as a file (${code}).`,
-          `${name} を読み込めません（${code}）。`,
-        );
+  // A device or a pipe has no size to check, and may never end.
+  if (!existsSync(path) || !statSync(path).isFile()) {
+    return because(`There is no file ${name}.`, `${name} がありません。`);
   }
-  return because(
-    `${name} is larger than ${LIMIT}.`,
-    `${name} は ${LIMIT} を超えています。`,
-  );
+  if (statSync(path).size > LIMITS.fileBytes) {
+    return because(
+      `${name} is larger than ${LIMIT}.`,
+      `${name} は ${LIMIT} を超えています。`,
+    );
+  }
+  return { value: readFileSync(path) };
 }
 
 /** A file of this machine, which may name others beside it. For the command line alone. */

@@ -25,6 +25,11 @@ it('sends an open incident back as it was typed, not as it was worded', () => {
   });
 });
 
+it('sends a common cause in Japanese, however it was chosen', () => {
+  expect(filled({ cause: 'signal failure' }).cause).toBe('信号故障');
+  expect(filled({ cause: '鹿と接触' }).cause).toBe('鹿と接触');
+});
+
 it('leaves out the fields that the state hides', () => {
   expect(
     filled({

@@ -1,4 +1,5 @@
 import {
+  COMMON_CAUSES,
   incidentInputSchema,
   type Direction,
   type Incident,
@@ -37,6 +38,12 @@ export type Problem = 'lines' | 'section' | 'delayMin' | 'endsAt';
 
 const said = (text: string) => text.trim() || undefined;
 
+/** The page offers the common causes in the editor's language, but `cause` is Japanese. */
+const inJapanese = (cause?: string) =>
+  COMMON_CAUSES.find(
+    ({ nameEn }) => nameEn.toLowerCase() === cause?.toLowerCase(),
+  )?.name ?? cause;
+
 /** A field that the chosen state hides says nothing, whatever it still holds. */
 export function incidentOf(
   values: IncidentValues,
@@ -51,7 +58,7 @@ export function incidentOf(
     fromStationId: said(values.fromStationId),
     toStationId: said(values.toStationId),
     direction: values.direction || undefined,
-    cause: said(values.cause),
+    cause: inJapanese(said(values.cause)),
     causeEn: said(values.causeEn),
     message: said(values.message),
     messageEn: said(values.messageEn),
