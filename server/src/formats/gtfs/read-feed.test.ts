@@ -78,6 +78,7 @@ describe('files as people save them', () => {
     ['times without seconds', text => text.replace(/(\d\d:\d\d):00/g, '$1')],
     ['full-width digits', text => text.replaceAll('08:', '０８：')],
     ['dates with slashes', text => text.replaceAll('20270101', '2027/1/1')],
+    ['numbers with exponents', text => text.replaceAll(',139', ',1.39E+02')],
   ])('reads %s like a clean file', async (_, change) => {
     expect(await readFeed(rewritten(change))).toEqual(
       await readFeed(tinyFeed(TRIPS)),

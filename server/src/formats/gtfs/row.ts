@@ -5,7 +5,7 @@ import { NONE } from './feed';
 const TIME = /^(\d{1,3}):([0-5]?\d)(?::([0-5]?\d))?$/;
 const DATE = /^(\d{4})(?:(\d\d)(\d\d)|[-/.](\d\d?)[-/.](\d\d?))$/;
 const INTEGER = /^(\d{1,9})(?:\.0*)?$/;
-const DECIMAL = /^[-+]?(?:\d+\.?\d*|\.\d+)$/;
+const DECIMAL = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d\d?)?$/i;
 
 /** Tries again with full-width digits made plain. */
 const match = (pattern: RegExp, text: string) =>
