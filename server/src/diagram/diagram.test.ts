@@ -93,7 +93,7 @@ describe('diagrams of an imported feed', async () => {
       'Red local: A 08:00, B 08:10, C 08:20, D 08:30',
       'Red express: A 08:00, D 08:20',
       'Red back down: D 08:00, C 08:10, B 08:20, A 08:30',
-      'Twin twin: B 08:00, C 08:10',
+      'Twin twin: B 08:00, Q 08:05, C 08:10',
       'Blue on weekday: D 08:30, E 08:40',
       'Pink portion: D 08:31, P 08:40',
       'Ring lap1: W 08:00, X 08:05, C 08:10, Y 08:15, E 08:20, W 08:25',

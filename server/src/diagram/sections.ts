@@ -20,10 +20,13 @@ export interface Section {
   direction?: Direction;
 }
 
+/** A local line beside an express line calls at up to this many stations between two of its. */
+const LOCAL_STOPS_BETWEEN = 3;
+
 const pairKey = (a: number, b: number) => (a < b ? `${a} ${b}` : `${b} ${a}`);
 
 export function sectionsOf(
-  { schedule, stations }: Network,
+  { schedule, stations, lines }: Network,
   layouts: Layouts,
   diagramOf: (line: LineIndex) => Diagram,
 ) {
@@ -55,7 +58,7 @@ export function sectionsOf(
       ),
     );
 
-  /** A line shares the section if two of its neighbouring stations both lie in it. */
+  /** Those with two neighbouring stations in the section; for the same operator, two nearby. */
   function linesSharing(section: Section): LineIndex[] {
     const { rows } = layouts.ofLine(section.line);
     const inSection = new Set(
@@ -67,8 +70,15 @@ export function sectionsOf(
         return false;
       }
       const other = layouts.ofLine(line);
-      return other.tracks.some(track =>
-        track.every(row => inSection.has(other.rows[row].station)),
+      const shared = other.rows.flatMap((row, i) =>
+        inSection.has(row.station) ? [i] : [],
+      );
+      const alongside =
+        lines[line].operatorId === lines[section.line].operatorId &&
+        tracksAlong(shared).some(([a, b]) => b - a - 1 <= LOCAL_STOPS_BETWEEN);
+      return (
+        alongside ||
+        other.tracks.some(track => track.every(row => shared.includes(row)))
       );
     });
   }
