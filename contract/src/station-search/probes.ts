@@ -1,5 +1,5 @@
 import { foldCode, foldName } from './fold';
-import type { Field, Fit } from './shelf';
+import type { Field, Fit, Sought } from './shelf';
 import { continuationsOf, soundOf } from './sound';
 
 /** How well a station matches, best first. */
@@ -13,9 +13,7 @@ export const Rank = {
 } as const;
 
 /** One text to look for, and the rank that each way of finding it earns. */
-export interface Probe {
-  field: Field;
-  needle: string;
+export interface Probe extends Sought {
   ranks: Record<Fit, number>;
 }
 
@@ -25,7 +23,12 @@ const probe = (
   whole: number,
   start: number = Rank.none,
   inside: number = Rank.none,
-): Probe => ({ field, needle, ranks: { whole, start, inside } });
+): Probe => ({
+  field,
+  needle,
+  anchored: inside === Rank.none,
+  ranks: { whole, start, inside },
+});
 
 const LATIN = /^[a-z]+$/;
 const CODE = /^[a-z]{1,4}\d+(-\d+)?$/;

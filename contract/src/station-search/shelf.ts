@@ -57,20 +57,28 @@ export const buildShelf = (stations: readonly Station[]): Shelf => ({
   },
 });
 
+export interface Sought {
+  field: Field;
+  needle: string;
+  /** Only at the start of a key, which spares a short needle its many hits inside keys. */
+  anchored: boolean;
+}
+
 /** Reports each occurrence of `needle`, with the place of its station on the shelf. */
 export function scanShelf(
   shelf: Shelf,
-  field: Field,
-  needle: string,
+  { field, needle, anchored }: Sought,
   found: (place: number, fit: Fit) => void,
 ): void {
   const { text, ends } = shelf.keys[field];
   let place = 0;
-  let at = text.indexOf(needle);
-  while (at >= 0) {
+  const sought = anchored ? EDGE + needle : needle;
+  let hit = text.indexOf(sought);
+  while (hit >= 0) {
+    const at = hit + sought.length - needle.length;
     while (at >= (ends[place] ?? Infinity)) place++;
     if (text[at - 1] !== EDGE) found(place, 'inside');
     else found(place, text[at + needle.length] === EDGE ? 'whole' : 'start');
-    at = text.indexOf(needle, at + needle.length);
+    hit = text.indexOf(sought, at + needle.length);
   }
 }

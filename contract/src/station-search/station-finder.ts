@@ -27,9 +27,9 @@ function bestOn(
   for (const shelf of shelves) {
     let hits = 0;
     best.fill(Rank.none);
-    for (const { field, needle, ranks } of probes) {
-      scanShelf(shelf, field, needle, (place, fit) => {
-        best[place] = Math.min(ranks[fit], best[place] ?? Rank.none);
+    for (const probe of probes) {
+      scanShelf(shelf, probe, (place, fit) => {
+        best[place] = Math.min(probe.ranks[fit], best[place] ?? Rank.none);
         hits++;
       });
     }

@@ -1,7 +1,13 @@
-import { riderDay, type Departure, type Timetable } from '@ttr/contract';
+import {
+  riderDay,
+  type Departure,
+  type Station,
+  type Timetable,
+} from '@ttr/contract';
 import type { StationIndex } from '@ttr/planner';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../core/clock';
+import { memoise } from '../core/memoise';
 import { derive, type Source } from '../core/source';
 import type { Diagrams } from '../diagram';
 import type { Directory } from '../directory';
@@ -22,14 +28,24 @@ export interface BoardParts {
 
 /** What a station posts on its walls and shows over its gates. */
 export interface Boards {
-  /** Replaced whenever the timetables are: after an import, and when the day turns. */
-  edition: Source<unknown>;
+  /** The stations whose timetables stay in memory. Replaced after an import and when the day turns. */
+  biggest: Source<readonly Station[]>;
   timetables: (station: StationIndex) => Timetable[];
   departures: (station: StationIndex) => Departure[];
 }
 
 /** Memory is bounded by trains rather than by stations, which differ a thousandfold. */
-const MOST_TRAINS_KEPT = 100_000;
+const MOST_TRAINS_KEPT = 60_000;
+
+/** Departures a day from which a timetable takes several milliseconds to draw and compress. */
+const BIG = 1000;
+const MOST_BIG_KEPT = 15;
+
+const biggestOf = (stations: readonly Station[]) =>
+  stations
+    .filter(({ size = 0 }) => size >= BIG)
+    .sort((a, b) => (b.size ?? 0) - (a.size ?? 0))
+    .slice(0, MOST_BIG_KEPT);
 
 function keptByStation<Item>(
   work: (station: StationIndex) => Item[],
@@ -58,17 +74,21 @@ export function openBoards(parts: BoardParts): Boards {
   );
   const timetables = derive(
     [directory, parts.diagrams, today],
-    ({ network }, diagrams, day) => {
+    ({ network, stations }, diagrams, day) => {
       const days = comingDays(network.schedule, day);
-      return keptByStation(
-        station => timetablesAt({ network, diagrams, days }, station),
-        table => table.departures.length,
-      );
+      const draw = (station: StationIndex) =>
+        timetablesAt({ network, diagrams, days }, station);
+      const biggest = biggestOf(stations);
+      const ofBig = memoise(draw);
+      const ofOther = keptByStation(draw, table => table.departures.length);
+      const at = (station: StationIndex) =>
+        (biggest.includes(stations[station]) ? ofBig : ofOther)(station);
+      return { biggest, at };
     },
   );
   return {
-    edition: timetables,
-    timetables: station => timetables.current(station),
+    biggest: derive([timetables], ({ biggest }) => biggest),
+    timetables: station => timetables.current.at(station),
     departures: station =>
       nextDepartures(
         {

@@ -56,7 +56,7 @@ export function stationEndpoints(
   }
 
   const boards = openBoards(parts);
-  prepareBigTimetables(api, directory, boards.edition);
+  prepareBigTimetables(api, boards.biggest);
   const floorPlans = published(floorPlanKind);
   const platformRows = published(platformExitKind);
 
