@@ -57,8 +57,8 @@ export class Finder {
   }
 
   /** The earliest finish, though perhaps by a path that starts sooner than it needs to. */
-  earliest(variant: Variant = {}): Path | undefined {
-    return searchEarliest(this.terrain, this.rulesOf(variant), this.start);
+  earliest(variant: Variant = {}, from = this.start): Path | undefined {
+    return searchEarliest(this.terrain, this.rulesOf(variant), from);
   }
 
   /** The earliest finish, by the fewest rides, and then the latest start. */

@@ -3,6 +3,7 @@ import { bikeDocks } from './bike-docks';
 
 export { routeEndpoints } from './endpoints';
 export { placeNamed } from './place-named';
+export { planRequestFor } from './plan-request';
 export { resultsText } from './results-text';
 export { openRoutes, type RouteService } from './route-service';
 
