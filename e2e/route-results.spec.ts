@@ -12,7 +12,7 @@ const fillOf = block =>
 
 test('acceptance check 3: route comparison', async ({ page }) => {
   await openApp(page);
-  await search(page, 'Tokyo', 'Osaka');
+  await search(page, 'Shinjuku', 'Sapporo');
 
   const routes = await spokenRoutes(page);
   expect(routes.length).toBeGreaterThan(2);

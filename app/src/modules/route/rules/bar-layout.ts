@@ -1,6 +1,6 @@
 import type { Leg, Route } from '@ttr/contract';
 import type { ClockAxis, Stretch } from './clock-axis';
-import { isRide, legSpan, type Ride, type Span } from './journey';
+import { isRide, legSpan, spanOver, type Ride, type Span } from './journey';
 
 type Part =
   { kind: 'ride'; ride: Ride; runsOn: boolean } | { kind: 'walk' | 'wait' };
@@ -9,6 +9,9 @@ export type Segment = Part & Stretch;
 
 /** Points, at the usual text size: a line's code, a walker, a visible break. */
 const LEAST_WIDTH = { ride: 26, walk: 14, wait: 5 };
+
+/** How far those widths give way before a bar is drawn past its arrival. */
+const TIGHTEST = 0.8;
 
 function partOf(leg: Leg, next: Leg | undefined): Part {
   return isRide(leg)
@@ -37,11 +40,14 @@ function timedParts({ legs }: Route): (Part & Span)[] {
 export function layOutBar(route: Route, axis: ClockAxis): Segment[] {
   const parts = timedParts(route);
   const wanted = parts.reduce((sum, part) => sum + LEAST_WIDTH[part.kind], 0);
-  const shrink = Math.min(1, axis.width / wanted);
+  const whole = spanOver(parts);
+  const [departs, arrives] = [axis.xOf(whole.start), axis.xOf(whole.end)];
+  const fit = Math.max((arrives - departs) / wanted, TIGHTEST);
+  const shrink = Math.min(1, fit, axis.width / wanted);
 
   let roomNeeded = wanted * shrink;
-  let x = Math.min(axis.xOf(parts[0]?.start ?? 0), axis.width - roomNeeded);
-  const barEnd = Math.max(axis.xOf(parts.at(-1)?.end ?? 0), x + roomNeeded);
+  let x = Math.min(departs, axis.width - roomNeeded);
+  const barEnd = Math.max(arrives, x + roomNeeded);
 
   return parts.map(({ start: _start, end, ...part }) => {
     const least = LEAST_WIDTH[part.kind] * shrink;

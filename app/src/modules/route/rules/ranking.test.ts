@@ -31,6 +31,15 @@ test('tags go to the best route that can be ridden', () => {
   });
 });
 
+test('a route from an empty bike dock wins no tag', () => {
+  const bike = ride(undefined, 'a 08:00 z 08:10', {
+    fare: 1,
+    bikesAvailable: 0,
+  });
+  const tags = tagRoutes([...ROUTES, route('bike', [bike])], 'depart');
+  expect(tags).toEqual(tagRoutes(ROUTES, 'depart'));
+});
+
 test('no route is the cheapest when no fare is known', () => {
   const unpriced = ROUTES.map(each => ({ ...each, fare: null }));
   expect([...tagRoutes(unpriced, 'depart').values()].flat()).toEqual([

@@ -41,7 +41,10 @@ export function tagRoutes(
   routes: readonly Route[],
   timeMode: TimeMode,
 ): Map<string, Sort[]> {
-  const rideable = routes.filter(route => route.rideable);
+  const rideable = routes.filter(
+    route =>
+      route.rideable && route.legs.every(leg => leg.bikesAvailable !== 0),
+  );
   const tags = new Map<string, Sort[]>();
   for (const sort of SORTS) {
     const [measure] = measures(sort, timeMode);

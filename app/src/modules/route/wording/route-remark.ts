@@ -35,6 +35,9 @@ export function rideTrouble(
   );
 }
 
+/** Any more would take a second line of the card. */
+const MAX_NAMED_CHANGES = 2;
+
 const GRAVEST_FIRST: Tone[] = ['danger', 'warning', 'primary'];
 
 /** The one thing about a route most worth a glance: its worst trouble, or else how it goes. */
@@ -60,7 +63,9 @@ export function routeRemark(
   const [first] = rides;
   const text = [
     bikes && words.t('bikes', { count: bikes }),
-    changes.length > 0 && viaText(words, changes),
+    changes.length > 0 &&
+      changes.length <= MAX_NAMED_CHANGES &&
+      viaText(words, changes),
     first?.platform && words.common('platform', { platform: first.platform }),
     first && serviceText(words, first),
   ].find(Boolean);

@@ -94,17 +94,22 @@ const LONG_GONE = 2 * HOUR;
 
 export function TrainLink({ ride }: { ride: Ride }) {
   const { t } = useWords();
+  const styles = useStyles();
   const online = useOnline();
   const now = useNow(MINUTE);
   const { lineId = '', tripId, serviceDate } = ride;
   const isTracked = useLines().byId.get(lineId)?.positionsSupported;
   if (!isTracked || !online || now > legSpan(ride).end + LONG_GONE) return null;
   return (
-    <Button
-      variant="plain"
-      icon="locate"
-      label={t('whereIsTrain')}
-      onPress={() => navigate('PositionView', { lineId, tripId, serviceDate })}
-    />
+    <View style={styles.shrinking}>
+      <Button
+        variant="plain"
+        icon="locate"
+        label={t('whereIsTrain')}
+        onPress={() =>
+          navigate('PositionView', { lineId, tripId, serviceDate })
+        }
+      />
+    </View>
   );
 }

@@ -8,7 +8,11 @@ import { MODE_LOOKS, ON_MODE_FILL } from '../mode-looks';
 import { BLOCKED_FILL, STRIPE_PITCH, useStyles } from './timeline-bar.style';
 
 /** The widths from which a block has room for its label, and for the mode's icon beside that. */
-const ROOM = { code: { label: 0, icon: 48 }, name: { label: 40, icon: 104 } };
+const ROOM = {
+  code: { label: 0, icon: 48 },
+  railName: { label: 40, icon: 104 },
+  otherName: { label: 72, icon: 0 },
+};
 
 function Stripes({ width }: { width: number }) {
   const styles = useStyles();
@@ -28,7 +32,8 @@ export function RideBlock({
   const format = useFormat();
   const { line, mode, blocked, staySeated } = ride;
   const { icon, fill } = MODE_LOOKS[mode];
-  const room = line?.code ? ROOM.code : ROOM.name;
+  const roomForName = mode === 'rail' ? ROOM.railName : ROOM.otherName;
+  const room = line?.code ? ROOM.code : roomForName;
   const label = line && width >= room.label && (line.code ?? format.name(line));
 
   return (

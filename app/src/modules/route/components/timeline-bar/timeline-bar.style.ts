@@ -41,9 +41,9 @@ export const useStyles = makeStyles(({ colours, radius }) => {
       alignItems: 'center',
       justifyContent: 'center',
       gap: 3,
-      paddingHorizontal: 2,
+      paddingHorizontal: 1,
     },
-    blockText: { flexShrink: 1, color: ON_MODE_FILL },
+    blockText: { flexShrink: 1, fontSize: 11, color: ON_MODE_FILL },
     // The hairline keeps a blue line apart from the blue of rail.
     band: { height: 8, borderTopWidth: 1, borderColor: colours.card },
     stripe: {
