@@ -88,7 +88,7 @@ export const legSchema = z.object({
   stops: z
     .array(namedSchema.extend({ stationId: idSchema, arr: instantSchema }))
     .optional(),
-  /** Seconds needed to reach this leg from the ride before it, when no walk leg lies between. */
+  /** Seconds needed before this ride beyond any walk leg: changing platforms, checking in. */
   changeSeconds: z.number().int().optional(),
   carHint: carHintSchema.optional(),
 
@@ -126,7 +126,7 @@ export const routeNoticeSchema = z.discriminatedUnion('kind', [
     dep: instantSchema,
     tightChange: namedSchema.extend({ spareMin: z.number() }).optional(),
   }),
-  /** Nothing more gets there today; `routes` is empty. */
+  /** No more trains get there today; `routes` holds at most a bicycle ride. */
   z.object({
     kind: z.literal('no-more-today'),
     firstTrain: firstTrainSchema.optional(),
@@ -138,7 +138,7 @@ export const routeNoticeSchema = z.discriminatedUnion('kind', [
       })
       .optional(),
   }),
-  /** Even the day's first train arrives after the time asked for; `routes` is empty. */
+  /** Even the day's first train arrives after the time asked for. */
   z.object({
     kind: z.literal('before-first-train'),
     firstTrain: firstTrainSchema,

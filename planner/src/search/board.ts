@@ -5,14 +5,23 @@ import type { Position, Seconds, StopIndex, TripIndex } from '../schedule';
  * A backward search reads one made of arrivals, with their times negated.
  */
 export interface Board {
-  /** A stop's entries start here. Has one more entry than there are stops. */
+  /** Where each stop's entries start in each slice of the day, and then their total. */
   readonly first: Int32Array;
+  readonly sliceSeconds: Seconds;
   readonly time: Int32Array;
   readonly trip: Int32Array;
   readonly position: Uint16Array;
   readonly earliest: Seconds;
   readonly latest: Seconds;
 }
+
+/** Going straight to a slice of the day spares a search most of its cache misses. */
+const SLICES = 32;
+
+type Scale = Pick<Board, 'earliest' | 'sliceSeconds'>;
+
+const sliceOf = (scale: Scale, stop: StopIndex, time: Seconds) =>
+  stop * SLICES + (((time - scale.earliest) / scale.sliceSeconds) | 0);
 
 export type EntryVisitor = (
   stop: StopIndex,
@@ -21,62 +30,54 @@ export type EntryVisitor = (
   position: Position,
 ) => void;
 
-/** Packs each time with its place into one number, so that the native sort needs no comparator. */
-function sortEntries(board: Board, start: number, end: number): void {
-  const count = end - start;
-  const keys = new Float64Array(count);
-  for (let i = 0; i < count; i++) keys[i] = board.time[start + i] * count + i;
-  keys.sort();
-  const trips = board.trip.slice(start, end);
-  const positions = board.position.slice(start, end);
-  for (let i = 0; i < count; i++) {
-    const time = Math.floor(keys[i] / count);
-    const source = keys[i] - time * count;
-    board.time[start + i] = time;
-    board.trip[start + i] = trips[source];
-    board.position[start + i] = positions[source];
-  }
-}
+type Entries = (visit: EntryVisitor) => void;
 
-/** `visitEntries` is called twice: to count the entries, and to place them. */
-export function buildBoard(
-  stopCount: number,
-  visitEntries: (visit: EntryVisitor) => void,
-): Board {
-  const first = new Int32Array(stopCount + 1);
-  let earliest = 0;
-  let latest = 0;
-  let total = 0;
-  visitEntries((stop, time) => {
-    first[stop + 1]++;
-    if (total === 0 || time < earliest) earliest = time;
-    if (total === 0 || time > latest) latest = time;
+function spanOf(visitEntries: Entries) {
+  let [earliest, latest, total] = [0, 0, 0];
+  visitEntries((_stop, time) => {
+    if (total === 0 || time < earliest) earliest = time | 0;
+    if (total === 0 || time > latest) latest = time | 0;
     total++;
   });
-  for (let stop = 0; stop < stopCount; stop++) first[stop + 1] += first[stop];
+  return { earliest, latest, total };
+}
 
+/** `visitEntries` is called three times: to measure the entries, to count them and to place them. */
+export function buildBoard(stopCount: number, visitEntries: Entries): Board {
+  const { earliest, latest, total } = spanOf(visitEntries);
+  const first = new Int32Array(stopCount * SLICES + 1);
   const board = {
     first,
+    sliceSeconds: Math.floor((latest - earliest) / SLICES) + 1,
     time: new Int32Array(total),
     trip: new Int32Array(total),
     position: new Uint16Array(total),
-    earliest: earliest | 0,
-    latest: latest | 0,
+    earliest,
+    latest,
   };
+  visitEntries((stop, time) => first[sliceOf(board, stop, time) + 1]++);
+  for (let i = 1; i < first.length; i++) first[i] += first[i - 1];
+
   const next = first.slice();
   visitEntries((stop, time, trip, position) => {
-    const entry = next[stop]++;
+    // An insertion sort: a slice holds only a handful of entries.
+    const slice = sliceOf(board, stop, time);
+    let entry = next[slice]++;
+    for (; entry > first[slice] && board.time[entry - 1] > time; entry--) {
+      board.time[entry] = board.time[entry - 1];
+      board.trip[entry] = board.trip[entry - 1];
+      board.position[entry] = board.position[entry - 1];
+    }
     board.time[entry] = time;
     board.trip[entry] = trip;
     board.position[entry] = position;
   });
-  for (let stop = 0; stop < stopCount; stop++) {
-    if (first[stop + 1] - first[stop] > 1) {
-      sortEntries(board, first[stop], first[stop + 1]);
-    }
-  }
   return board;
 }
+
+/** One past the stop's last entry. */
+export const endOfEntries = (board: Board, stop: StopIndex): number =>
+  board.first[(stop + 1) * SLICES];
 
 /** The stop's first entry at or after `time`. */
 export function firstEntryFrom(
@@ -84,12 +85,10 @@ export function firstEntryFrom(
   stop: StopIndex,
   time: Seconds,
 ): number {
-  let low = board.first[stop];
-  let high = board.first[stop + 1];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (board.time[middle] < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  if (time > board.latest) return endOfEntries(board, stop);
+  const slice = sliceOf(board, stop, Math.max(time, board.earliest));
+  const end = board.first[slice + 1];
+  let entry = board.first[slice];
+  while (entry < end && board.time[entry] < time) entry++;
+  return entry;
 }

@@ -19,36 +19,39 @@ import type { ServiceDay } from './service-day';
 import type { Terrain } from './terrain';
 import type { Tick } from './time-axis';
 
-/** One run as a search meets it: at its expected times, and facing the search's way. */
+/**
+ * One run as a search meets it: at its expected times, and facing the search's way. The scan makes
+ * one for every boarding, so its fields are declared, not defined: each is then written just once.
+ */
 export class RunView {
-  readonly line: LineIndex;
-  /** The positions where the run begins and ends for this search. */
-  readonly first: Position;
-  readonly last: Position;
-  readonly entryMargin: Seconds;
-  readonly exitMargin: Seconds;
-  private readonly times: RunTimes;
-  private readonly firstCall: CallIndex;
-  private readonly leaving: Column<number, Seconds>;
-  private readonly reaching: Column<number, Seconds>;
+  declare readonly day: ServiceDay;
+  declare readonly trip: TripIndex;
+  declare readonly line: LineIndex;
+  /** The position where the run ends for this search. */
+  declare readonly last: Position;
+  declare readonly exitMargin: Seconds;
+  declare private readonly terrain: Terrain;
+  declare private readonly times: RunTimes;
+  declare private readonly firstCall: CallIndex;
 
-  constructor(
-    private readonly terrain: Terrain,
-    readonly day: ServiceDay,
-    readonly trip: TripIndex,
-  ) {
+  constructor(terrain: Terrain, day: ServiceDay, trip: TripIndex) {
     const { schedule, sign } = terrain;
-    const times = day.live?.find(trip)?.times ?? scheduledTimes(schedule, trip);
+    this.day = day;
+    this.trip = trip;
     this.line = lineOf(schedule, trip);
-    const terminus = callCount(schedule, trip) - 1;
-    this.first = sign === FORWARD ? 0 : terminus;
-    this.last = terminus - this.first;
-    this.entryMargin = entryMargin(schedule, this.line, sign);
+    this.last = sign === FORWARD ? callCount(schedule, trip) - 1 : 0;
     this.exitMargin = entryMargin(schedule, this.line, opposite(sign));
-    this.times = times;
+    this.terrain = terrain;
+    this.times = day.live?.find(trip)?.times ?? scheduledTimes(schedule, trip);
     this.firstCall = callAt(schedule, trip, 0);
-    this.leaving = sign === FORWARD ? times.dep : times.arr;
-    this.reaching = sign === FORWARD ? times.arr : times.dep;
+  }
+
+  get first(): Position {
+    return callCount(this.terrain.schedule, this.trip) - 1 - this.last;
+  }
+
+  get entryMargin(): Seconds {
+    return entryMargin(this.terrain.schedule, this.line, this.terrain.sign);
   }
 
   stopAt(position: Position): StopIndex {
@@ -56,11 +59,13 @@ export class RunView {
   }
 
   leaves(position: Position): Tick {
-    return this.tickOf(this.leaving, position);
+    const { arr, dep } = this.times;
+    return this.tickOf(this.terrain.sign === FORWARD ? dep : arr, position);
   }
 
   reaches(position: Position): Tick {
-    return this.tickOf(this.reaching, position);
+    const { arr, dep } = this.times;
+    return this.tickOf(this.terrain.sign === FORWARD ? arr : dep, position);
   }
 
   mayEnter(position: Position): boolean {

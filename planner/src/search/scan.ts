@@ -1,6 +1,6 @@
 import type { Position, StopIndex, TripIndex } from '../schedule';
 import { FORWARD } from './bearing';
-import { firstEntryFrom } from './board';
+import { endOfEntries, firstEntryFrom } from './board';
 import { Label, type LabelBags, type Stretch } from './labels';
 import type { Obstacles } from './obstacles';
 import type { RunMarks } from './run-marks';
@@ -34,6 +34,7 @@ export class Scan {
   private readonly finishFrom: Tick;
   /** The best finish so far with exactly so many rides. */
   private readonly finishes: Tick[] = [];
+  private boards: readonly DayBoard[] = [];
   private rides = 0;
   /** Only what can finish before this is worth following. */
   private limit: Tick = 0;
@@ -63,6 +64,11 @@ export class Scan {
     let waiting: Label[] = [];
     this.rides = 0;
     this.limit = this.horizon;
+    this.boards = this.terrain.boards.filter(
+      ({ day, board }) =>
+        board.latest + day.offset >= start &&
+        board.earliest + day.offset < this.horizon,
+    );
     for (const gate of gates) {
       const node = this.terrain.startNode(gate);
       const effort = WALK_WEIGHT * gate.seconds;
@@ -85,7 +91,7 @@ export class Scan {
     this.finisher = undefined;
     for (const label of waiting) {
       if (label.beaten) continue;
-      for (const board of this.terrain.boards) this.boardFrom(label, board);
+      for (const board of this.boards) this.boardFrom(label, board);
       label.triedFrom = label.time;
     }
     return this.finisher;
@@ -96,14 +102,14 @@ export class Scan {
     const worthwhile = this.limit - terrain.bounds[label.node];
     const from = label.time - day.offset;
     const until = Math.min(label.triedFrom, worthwhile) - day.offset;
-    if (from > board.latest || until <= board.earliest || from >= until) return;
+    if (from >= until) return;
 
     const { sign } = terrain;
     const shift = terrain.shiftOf(label.node);
     const stop = label.node - shift;
     const firstRun = this.firstRunOf(day, shift);
     const { time, trip: trips, position: positions } = board;
-    const end = board.first[stop + 1];
+    const end = endOfEntries(board, stop);
     let entry = firstEntryFrom(board, stop, from);
     for (; entry < end && time[entry] < until; entry++) {
       const trip = trips[entry];

@@ -6,7 +6,7 @@ import { buildHops, type Hops } from './hops';
 import { scheduledTimes, visitEntries } from './run-times';
 
 /** Raise it whenever `Timetable` changes shape: stored timetables are then prepared again. */
-export const TIMETABLE_FORMAT = 3;
+export const TIMETABLE_FORMAT = 4;
 
 /** A schedule and its search index: nested plain objects of typed arrays, numbers and strings. */
 export interface Timetable {

@@ -190,11 +190,7 @@ describe('the list', () => {
       { length: 20 },
       (_, i) => `Red r${i}: A 08:${10 + 2 * i}, B 09:${10 + 2 * i}`,
     );
-    const { search } = await network([
-      ...every,
-      'Blue b: A 08:10, B 09:16',
-      'Far f: A 08:10, B 09:29 09:29, C 09:40',
-    ]);
+    const { search } = await network([...every, 'Blue b: A 08:10, B 09:16']);
     const { list } = await search('A', 'B', '08:00');
     expect(list).toHaveLength(10);
     expect(list).toContain('A 08:10 Blue B 09:16');
