@@ -3,17 +3,28 @@ import type { CallIndex, Closure, Disruptions, LineIndex } from '../schedule';
 
 /** Closed track and stopped through service, arranged for the questions that a search asks. */
 export class Obstacles {
+  readonly isClear: boolean;
+  private readonly touchedLines: Set<LineIndex>;
   private readonly closedLines = new Set<LineIndex>();
   private readonly closuresOfHop = new Map<CallIndex, Closure[]>();
 
   constructor(readonly disruptions: Disruptions) {
-    for (const closure of disruptions.closures) {
+    const { closures, throughServiceStops } = disruptions;
+    this.touchedLines = new Set(
+      [...closures, ...throughServiceStops].map(({ line }) => line),
+    );
+    this.isClear = this.touchedLines.size === 0;
+    for (const closure of closures) {
       this.closedLines.add(closure.line);
       for (const hop of closure.hops) {
         const others = this.closuresOfHop.get(hop) ?? [];
         this.closuresOfHop.set(hop, [...others, closure]);
       }
     }
+  }
+
+  touches(line: LineIndex): boolean {
+    return this.touchedLines.has(line);
   }
 
   hasClosureOn(line: LineIndex): boolean {

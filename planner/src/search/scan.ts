@@ -1,38 +1,30 @@
-import type { Position, StopIndex, TripIndex } from '../schedule';
+import type { Position, StopIndex } from '../schedule';
 import { FORWARD } from './bearing';
 import { endOfEntries, firstEntryFrom } from './board';
 import { Label, type LabelBags, type Stretch } from './labels';
-import type { Obstacles } from './obstacles';
+import { RunFilter, type Rules } from './run-filter';
 import type { RunMarks } from './run-marks';
 import { RunView } from './run-view';
-import type { DayBoard, ServiceDay } from './service-day';
+import type { DayBoard } from './service-day';
 import type { Gate, Node, Terrain } from './terrain';
 import { NEVER, type Tick } from './time-axis';
 
-/** What may be ridden. */
-export interface Rules {
-  readonly admits: (trip: TripIndex) => boolean;
-  readonly obstacles: Obstacles;
-  /** A journey that finishes before this does not count. */
-  readonly finishFrom?: Tick;
-}
-
 /** A second on foot feels like this many on board. */
-export const WALK_WEIGHT = 2;
+const WALK_WEIGHT = 2;
 
 /**
  * The search loop, for both directions. Like RAPTOR it works in rounds, one more ride in each, and
  * keeps its labels from one start to the next earlier one. Unlike RAPTOR it has no patterns: from
  * each stop it boards every run that has newly come within reach and can still beat the goal's best
- * time. So it assumes nothing about the order of trains, which through running and delays upset.
+ * time. So it needs no order among trains, which through running and delays upset.
  */
 export class Scan {
   private readonly arrived: LabelBags;
   private readonly ready: LabelBags;
   private readonly marks: RunMarks;
-  private readonly tripCount: number;
+  private readonly filter: RunFilter;
   private readonly finishFrom: Tick;
-  /** The best finish so far with exactly so many rides. */
+  /** The limit that the best journey so far with exactly so many rides has set. */
   private readonly finishes: Tick[] = [];
   private boards: readonly DayBoard[] = [];
   private rides = 0;
@@ -46,12 +38,12 @@ export class Scan {
     private readonly rules: Rules,
     private readonly horizon: Tick,
   ) {
-    const { workspace, schedule } = terrain;
+    const { workspace } = terrain;
     workspace.clear();
     this.arrived = workspace.arrived;
     this.ready = workspace.ready;
     this.marks = workspace.marks;
-    this.tripCount = schedule.trips.course.length;
+    this.filter = new RunFilter(terrain, rules);
     this.finishFrom = rules.finishFrom ?? -NEVER;
   }
 
@@ -98,7 +90,7 @@ export class Scan {
   }
 
   private boardFrom(label: Label, { day, board, isLive }: DayBoard): void {
-    const { terrain, marks, rides } = this;
+    const { terrain, filter, rides } = this;
     const worthwhile = this.limit - terrain.bounds[label.node];
     const from = label.time - day.offset;
     const until = Math.min(label.triedFrom, worthwhile) - day.offset;
@@ -107,16 +99,16 @@ export class Scan {
     const { sign } = terrain;
     const shift = terrain.shiftOf(label.node);
     const stop = label.node - shift;
-    const firstRun = this.firstRunOf(day, shift);
+    const firstRun = filter.firstRunOf(day, shift);
     const { time, trip: trips, position: positions } = board;
     const end = endOfEntries(board, stop);
     let entry = firstEntryFrom(board, stop, from);
     for (; entry < end && time[entry] < until; entry++) {
       const trip = trips[entry];
       const position = positions[entry];
-      if (marks.riddenFrom(firstRun + trip, rides) <= sign * position) continue;
       if (!isLive && day.live?.find(trip)) continue;
-      if (!this.mayRide(day, trip, firstRun + trip)) continue;
+      if (!filter.isWorthRiding(day, firstRun, trip, sign * position, rides))
+        continue;
       this.ride({
         run: new RunView(terrain, day, trip),
         entry: position,
@@ -128,27 +120,13 @@ export class Scan {
     }
   }
 
-  private firstRunOf(day: ServiceDay, nodeShift: number): number {
-    return (2 * day.place + (nodeShift === 0 ? 0 : 1)) * this.tripCount;
-  }
-
-  private mayRide(day: ServiceDay, trip: TripIndex, runId: number): boolean {
-    if (!this.marks.isNew(runId)) return true;
-    const usable =
-      day.running[this.terrain.schedule.trips.service[trip]] === 1 &&
-      day.live?.find(trip)?.report.cancelled !== true &&
-      this.rules.admits(trip);
-    if (!usable) this.marks.ruleOut(runId);
-    return usable;
-  }
-
   /** Rides as far as is new and worthwhile, getting off everywhere on the way. */
   private ride(stretch: Stretch): void {
     const { terrain, marks, rides } = this;
     const { sign, bounds } = terrain;
     const { obstacles } = this.rules;
     const { run, entry, nodeShift } = stretch;
-    const runId = this.firstRunOf(run.day, nodeShift) + run.trip;
+    const runId = this.filter.firstRunOf(run.day, nodeShift) + run.trip;
     const end = Math.min(marks.riddenFrom(runId, rides), sign * run.last);
     const mayBeClosed = obstacles.hasClosureOn(run.line);
     let at = entry;
@@ -219,10 +197,11 @@ export class Scan {
     entry: Position,
     nodeShift: number,
   ): void {
-    const runId = this.firstRunOf(run.day, nodeShift) + run.trip;
+    const { filter, rides } = this;
+    const { day, trip } = run;
+    const firstRun = filter.firstRunOf(day, nodeShift);
     const progress = this.terrain.sign * entry;
-    if (this.marks.riddenFrom(runId, this.rides) <= progress) return;
-    if (!this.mayRide(run.day, run.trip, runId)) return;
+    if (!filter.isWorthRiding(day, firstRun, trip, progress, rides)) return;
     const { effortBase } = previous;
     this.ride({ run, entry, nodeShift, effortBase, previous, previousExit });
   }
@@ -241,7 +220,7 @@ export class Scan {
 
     const finish = time + terrain.toFinish[node];
     if (finish < this.limit && time >= this.finishFrom) {
-      this.limit = this.finishes[rides] = finish;
+      this.limit = this.finishes[rides] = terrain.tighten(finish);
       this.finisher = label;
     }
   }

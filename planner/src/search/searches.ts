@@ -2,7 +2,8 @@ import type { Seconds, StopIndex } from '../schedule';
 import { firstEntryFrom } from './board';
 import type { Label } from './labels';
 import type { Obstacles } from './obstacles';
-import { Scan, type Rules } from './scan';
+import type { Rules } from './run-filter';
+import { Scan } from './scan';
 import type { Gate, Terrain } from './terrain';
 import type { Tick } from './time-axis';
 import { traceRides, type TimedRide } from './trace';
@@ -45,13 +46,18 @@ export function searchEarliest(
   const { turns, end } = terrain.axis;
   const least = terrain.leastDuration;
   if (start + least >= end) return undefined;
-  for (let slack = usualSlack(least); ; slack *= 2) {
+  let tried = start + least;
+  for (let slack = usualSlack(least); ; slack += slack >> 1) {
     const near = start + least + slack;
-    const horizon = near < turns[0] ? near : end;
-    const scan = new Scan(terrain, rules, horizon);
-    const finisher = scan.from(start, terrain.starts).at(-1);
-    if (finisher) return pathTo(terrain, rules, finisher);
-    if (horizon === end) return undefined;
+    const isLast = near >= turns[0];
+    const horizon = terrain.tighten(isLast ? end : near);
+    if (horizon > tried) {
+      const scan = new Scan(terrain, rules, horizon);
+      const finisher = scan.from(start, terrain.starts).at(-1);
+      if (finisher) return pathTo(terrain, rules, finisher);
+      tried = horizon;
+    }
+    if (isLast) return undefined;
   }
 }
 
@@ -91,7 +97,7 @@ export function searchRange(
   from: Tick,
   horizon: Tick,
 ): Path[] {
-  const limit = Math.min(horizon, terrain.axis.end);
+  const limit = terrain.tighten(Math.min(horizon, terrain.axis.end));
   const scan = new Scan(terrain, rules, limit);
   const paths: Path[] = [];
   for (const [start, gates] of startsBetween(terrain, from, limit)) {

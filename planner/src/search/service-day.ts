@@ -1,6 +1,6 @@
 import type { Day } from '@ttr/contract';
 import type { Seconds } from '../schedule';
-import { FORWARD } from './bearing';
+import { FORWARD, type Sign } from './bearing';
 import type { Board } from './board';
 import type { LiveDay, LiveOverlay } from './live-overlay';
 import type { TimeAxis } from './time-axis';
@@ -38,7 +38,7 @@ export const serviceDaysOn = (
 
 export function boardsOf(
   days: readonly ServiceDay[],
-  { sign }: TimeAxis,
+  sign: Sign,
   { timetable }: Workspace,
 ): DayBoard[] {
   const board = sign === FORWARD ? timetable.departures : timetable.arrivals;

@@ -8,11 +8,13 @@ import {
 } from '../schedule';
 import {
   edgesFacing,
+  FORWARD,
   linksFacing,
   opposite,
   type LinkView,
   type Sign,
 } from './bearing';
+import { endOfEntries, firstEntryFrom } from './board';
 import type { LiveOverlay } from './live-overlay';
 import { spreadLowerBounds, type WeightedEdges } from './lower-bounds';
 import {
@@ -21,7 +23,7 @@ import {
   type DayBoard,
   type ServiceDay,
 } from './service-day';
-import { NEVER, TimeAxis } from './time-axis';
+import { NEVER, TimeAxis, type Tick } from './time-axis';
 import type { Workspace } from './workspace';
 
 /** A stop's index, plus the number of stops for a rider who has yet to pass the via station. */
@@ -54,6 +56,7 @@ export class Terrain {
   readonly boards: readonly DayBoard[];
   readonly changes: WeightedEdges;
   readonly links: LinkView;
+  readonly leaders: Int32Array;
   readonly starts: readonly Gate[];
   readonly stopCount: number;
   /** -1 for none. */
@@ -62,6 +65,8 @@ export class Terrain {
   readonly toFinish: Int32Array;
   /** For each node, a time that no journey from there to the goal can beat. */
   readonly bounds: Int32Array;
+  private readonly goals: readonly Gate[] | undefined;
+  private readonly exitBoards: readonly DayBoard[];
 
   constructor(
     readonly workspace: Workspace,
@@ -75,9 +80,12 @@ export class Terrain {
     this.sign = sign;
     this.axis = new TimeAxis(timetable, sign, day);
     this.days = serviceDaysOn(this.axis, workspace, overlay);
-    this.boards = boardsOf(this.days, this.axis, workspace);
+    this.boards = boardsOf(this.days, sign, workspace);
+    this.exitBoards = boardsOf(this.days, opposite(sign), workspace);
+    this.goals = goals;
     this.changes = weigh(edgesFacing(schedule.changes, sign), seconds);
     this.links = linksFacing(schedule, sign);
+    this.leaders = timetable.leaders[sign === FORWARD ? 'forward' : 'backward'];
     this.starts = starts;
     this.stopCount = schedule.stops.station.length;
     this.via = via ?? -1;
@@ -115,6 +123,28 @@ export class Terrain {
         Math.min(least, gate.seconds + this.bounds[this.startNode(gate)]),
       NEVER,
     );
+  }
+
+  /**
+   * A journey can only finish when a train comes in. Where that is once an hour, drawing a limit
+   * back to the last one before it spares most of the search.
+   */
+  tighten(limit: Tick): Tick {
+    if (!this.goals) return limit;
+    const { service } = this.schedule.trips;
+    let latest = -NEVER;
+    for (const { day, board } of this.exitBoards) {
+      for (const { stop, seconds } of this.goals) {
+        const mirror = day.offset + seconds;
+        const end = endOfEntries(board, stop);
+        let i = firstEntryFrom(board, stop, mirror - limit + 1);
+        for (; i < end && mirror - board.time[i] > latest; i++) {
+          if (day.running[service[board.trip[i]]])
+            latest = mirror - board.time[i];
+        }
+      }
+    }
+    return latest + 1;
   }
 
   private spreadBounds(graphs: readonly WeightedEdges[]): void {

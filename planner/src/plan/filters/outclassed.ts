@@ -2,7 +2,7 @@ import type { Seconds } from '../../schedule';
 import type { Journey } from '../journey';
 import { burdenAmong, byBurden, effortOf } from './burden';
 
-/** A different way may be this much worse, and a share of the journey's effort, and still be shown. */
+/** A different way may be this much worse, and a share of the journey's effort, and still be shown. Far less if it takes several more transfers. */
 const TOLERANCE: Seconds = 10 * 60;
 const TOLERATED_SHARE = 0.15;
 /** Routes that spend this share of their riding on the same trains are near-copies. */
@@ -44,7 +44,11 @@ export function dropOutclassed(
     if (rival.cycles && !journey.cycles) return false;
     const handicap =
       burdenOf(journey) - burdenOf(rival) - timingLoss(journey, rival);
-    if (handicap > TOLERANCE + TOLERATED_SHARE * effortOf(rival)) return true;
+    const extraTransfers = Math.max(0, journey.transfers - rival.transfers);
+    const tolerance =
+      (TOLERANCE + TOLERATED_SHARE * effortOf(rival)) /
+      Math.max(1, extraTransfers ** 2);
+    if (handicap > tolerance) return true;
     return handicap >= 0 && isNearCopy(journey, rival);
   }
 
