@@ -29,15 +29,17 @@ export class Candidates {
     else this.addBlockedAlone();
   }
 
-  /** Looks further ahead for more of the usual routes. False once the day is used up. */
-  widen(): boolean {
+  /** Lengthens the window by a share of itself, for more of the usual routes. False once the day is used up. */
+  widen(share: number): boolean {
     const { terrain, start, sign } = this.finder;
     if (this.usual.length === 0 || this.horizon >= terrain.axis.turns[0]) {
       return false;
     }
     const latest = Math.max(...this.usual.map(journey => journey.start));
     const from = terrain.axis.tickAt(sign * latest * SECOND) + 1;
-    this.horizon += this.horizon - start - terrain.leastDuration;
+    this.horizon += Math.ceil(
+      share * (this.horizon - start - terrain.leastDuration),
+    );
     this.usual.push(...this.add({}, this.horizon, from));
     return true;
   }

@@ -64,7 +64,8 @@ class Planning {
       return [...list, ...blocked];
     };
     let journeys = choose();
-    while (journeys.length < ENOUGH_ROUTES && candidates.widen()) {
+    while (journeys.length < ENOUGH_ROUTES) {
+      if (!candidates.widen(1 - journeys.length / ENOUGH_ROUTES)) break;
       journeys = choose();
     }
     return { journeys, notice: this.noticeFor(journeys) };
