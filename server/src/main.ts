@@ -1,10 +1,11 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { backupCommand } from './cli/backup.command';
-import { importCommand } from './cli/import.command';
+import { importCommand, removeFeedCommand } from './cli/import.command';
 import { recordCommands } from './cli/records.command';
 import { routeCommand } from './cli/route.command';
 import { serveCommand } from './cli/serve.command';
+import { standInCommand } from './cli/stand-in.command';
 import { statusCommand } from './cli/status.command';
 import { explainFailure } from './core/known-failures';
 
@@ -14,8 +15,10 @@ const program = new Command('ttr')
 
 for (const command of [
   importCommand,
+  removeFeedCommand,
   ...recordCommands,
   serveCommand,
+  standInCommand,
   routeCommand,
   statusCommand,
   backupCommand,

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { packagePath } from '../core/package-path';
 import type { Api } from '../http/api';
 import { servePages } from '../http/pages';
+import type { DataFolder } from '../storage/data-folder';
 import { instant, wholeNumber } from './options';
 
 export interface ListenOptions {
@@ -15,6 +16,7 @@ export interface ListenOptions {
 
 export interface Service {
   api: Api;
+  folder: DataFolder;
   tick(): Promise<void>;
   close(): Promise<void>;
 }
@@ -42,17 +44,24 @@ function untilStopped(): AbortSignal {
   return stop.signal;
 }
 
+function announce(address: string, { editorTokenFile }: DataFolder) {
+  const token = process.env.TTR_EDITOR_TOKEN
+    ? 'TTR_EDITOR_TOKEN'
+    : editorTokenFile;
+  console.log(`App:    ${address}/app/`);
+  console.log(`Editor: ${address}/editor/ (its token is in ${token})`);
+}
+
 /** Serves until a signal arrives, then finishes the requests under way and closes. */
 export async function listen(
   service: Service,
   { host, port }: ListenOptions,
-  announce: (address: string) => void,
 ): Promise<void> {
   const { api } = service;
   const signal = untilStopped();
   try {
     await servePages(api, packagePath('dist'));
-    announce(await api.listen({ host, port }));
+    announce(await api.listen({ host, port }), service.folder);
     while (!signal.aborted) {
       await service.tick().catch((err: unknown) => api.log.error({ err }));
       await sleep(TICK_MS, undefined, { signal }).catch(() => undefined);

@@ -23,7 +23,5 @@ export const serveCommand = withListenOptions(new Command('serve'))
     const editorToken = editorTokenOf(folder);
     const api = await createApi({ ...options, clock, editorToken });
     addEndpoints(api, { ...backend, standIn: false });
-    await listen({ ...backend, api }, options, address => {
-      console.log(`App:    ${address}/app/\nEditor: ${address}/editor/`);
-    });
+    await listen({ ...backend, api }, options);
   });

@@ -26,6 +26,8 @@ const MAX_SOCKET_MESSAGE_BYTES = 1024;
 export async function createApi(options: ApiOptions): Promise<Api> {
   const api = Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    // A feed's incident ids run past the default of 100.
+    routerOptions: { maxParamLength: 1000 },
     trustProxy: (_address: string, hop: number) => hop < (options.proxies ?? 0),
     logger: {
       level: 'warn',
