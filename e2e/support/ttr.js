@@ -22,9 +22,11 @@ async function announcedAddress(child) {
 }
 
 /** Starts the built `ttr serve` or `ttr stand-in` on a free loopback port. */
-export async function startTtr(...args) {
+export const startTtr = (...args) => startTtrAt(BUILT, args);
+
+export async function startTtrAt(program, args) {
   const port = args.includes('--port') ? [] : ['--port', '0'];
-  const child = spawn(process.execPath, [BUILT, ...args, ...port], {
+  const child = spawn(process.execPath, [program, ...args, ...port], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
