@@ -34,17 +34,29 @@ function specificity({ from, to }: Transfer, places: readonly Place[]) {
   return weight(from) + weight(to);
 }
 
+const served = ({ members }: Complex) => members.filter(place => place.traits);
+
 /** Between two feeds, the later import's radius holds. */
 function walkRadius({ lead: a }: Complex, { lead: b }: Complex) {
   const later = a.feed.importNumber > b.feed.importNumber ? a : b;
   return later.feed.walkRadius;
 }
 
+/** Measured between the nearest stops: the middles of 東京 and 大手町 are too far apart. */
 function* neighbours({ stations, of }: Places) {
   const widest = Math.max(0, ...[...of.keys()].map(feed => feed.walkRadius));
-  for (const [a, b, metres] of pairsWithin(stations, widest)) {
-    const radius = walkRadius(a, b);
-    if (radius > 0 && metres <= radius) yield [a, b];
+  const stops = stations.flatMap((station, number) =>
+    served(station).map(({ lat, lon }) => ({ lat, lon, station, number })),
+  );
+  const seen = new Set<number>();
+  for (const [a, b, metres] of pairsWithin(stops, widest)) {
+    const radius = walkRadius(a.station, b.station);
+    if (a.number === b.number || radius === 0 || metres > radius) continue;
+    const pair =
+      Math.min(a.number, b.number) * stations.length +
+      Math.max(a.number, b.number);
+    if (!seen.has(pair)) yield [a.station, b.station];
+    seen.add(pair);
   }
 }
 
@@ -77,9 +89,7 @@ export function joinChanges(
     connect(stopsAt(members), stopsAt(members));
   }
   for (const pair of neighbours(places)) {
-    const [here, there] = pair.map(({ members }) =>
-      stopsAt(members.filter(place => place.traits)),
-    );
+    const [here, there] = pair.map(station => stopsAt(served(station)));
     connect(here, there);
     connect(there, here);
   }
