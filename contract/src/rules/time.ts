@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -79,4 +80,4 @@ export function formatInstant(instant: Instant, zone: string): string {
 
 /** Whole minutes late. Every screen words a delay through this, so they agree. */
 export const minutesLate = (scheduled: Instant, expected: Instant): number =>
-  Math.max(0, Math.floor((expected - scheduled) / MINUTE));
+  Math.max(0, differenceInMinutes(expected, scheduled));
