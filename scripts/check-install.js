@@ -10,7 +10,10 @@ import { startTtrAt } from '../e2e/support/ttr.js';
 const NOW = '2027-01-13T08:00:00+09:00';
 
 const npm = (cwd, ...args) =>
-  execFileSync('npm', args, { cwd, stdio: ['ignore', 'ignore', 'inherit'] });
+  execFileSync('npm', [...args, '--loglevel=warn'], {
+    cwd,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 
 const SOURCES = {
   tarball(folder) {

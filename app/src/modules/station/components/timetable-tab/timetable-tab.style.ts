@@ -9,7 +9,7 @@ export const useStyles = makeStyles(({ colours, space }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  hour: { flexDirection: 'row', paddingVertical: space.xs },
+  hour: { flexDirection: 'row', paddingBottom: space.sm },
   currentHour: { backgroundColor: colours.tint },
   hourLabel: {
     minWidth: TOUCH_TARGET,
